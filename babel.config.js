@@ -1,0 +1,6 @@
+const layerAliases = require('./layerAliases');
+
+module.exports = {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [['module-resolver', {alias: layerAliases}]],
+};
