@@ -1,4 +1,7 @@
-const REACT = {group: ['react', 'react/*', 'react-native', 'react-native/*', 'react-native-*', '!react-native-uuid', '@react-native*/**'], message: 'core/ is plain JavaScript.'};
+const REACT = {
+    group: ['react', 'react/*', 'react-native', 'react-native/*', 'react-native-*', '!react-native-uuid', '@react-native*/**'],
+    message: 'core/ is plain JavaScript.',
+};
 const NATIVE_ONLY_LIBRARIES = {
     group: [
         '@react-native-async-storage/*',
@@ -32,6 +35,7 @@ module.exports = {
     root: true,
     extends: '@react-native',
     env: {es2022: true},
+    rules: {'react/react-in-jsx-scope': 'off'},
     ignorePatterns: ['build/', 'vendor/', '.venv/'],
     overrides: [
         restrictLayerImports('core', ['app', 'billing', 'infra', 'specs', 'dev'], [REACT]),

@@ -11,7 +11,12 @@ module.exports = {
     projects: [
         {...nodeProject, displayName: 'core', testMatch: ['<rootDir>/src/core/**/*.test.js']},
         {...reactNativeProject, displayName: 'infra', testMatch: ['<rootDir>/src/{infra,billing}/**/*.test.js']},
-        {...reactNativeProject, displayName: 'app', testMatch: ['<rootDir>/src/app/**/*.test.js'], setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setUpAppTests.js']},
+        {
+            ...reactNativeProject,
+            displayName: 'app',
+            testMatch: ['<rootDir>/src/app/**/*.test.js'],
+            setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setUpAppTests.js'],
+        },
         {...nodeProject, displayName: 'integration', testMatch: ['<rootDir>/{test,dev,scripts}/**/*.test.js']},
     ],
 };

@@ -1,0 +1,3 @@
+export * from './color';
+export * from './themes';
+export * from './tokens';
