@@ -1,0 +1,110 @@
+import {interval} from 'rxjs';
+import {createInputStream} from './inputStream';
+
+// 12.5 keys a second, which an aircraft that needs two simulator frames for each key still takes at 25 fps.
+const TYPING_INTERVAL_MS = 80;
+const TYPING_WINDOW_SIZE = 4;
+
+export const MAX_UNACKNOWLEDGED_COUNT = 128;
+export const MAX_BACKLOG_LENGTH = 1024;
+
+const isRelease = (input) => input.action === 'release';
+
+/**
+ * All input of one socket, in call order. Input is sent at once, unless a paced run of `typeKeys` is ahead of it.
+ *
+ * @param isAcknowledged Returns true when input uses version 2.
+ * @param sendText Returns false when there is no open socket.
+ * @param onDiscard Called when keys or knob steps are dropped without an acknowledgement.
+ */
+export function createInputQueue({scheduler, clock, sendText, isAcknowledged, getStamp, onDiscard}) {
+    const heldKeys = new Set();
+    let stream = openStream();
+    let backlog = [];
+    let typingTimer = null;
+    let lastLegacySeq = 0;
+
+    function openStream() {
+        return createInputStream({scheduler, clock, sendText, getStamp, onTimeout: discardInput});
+    }
+
+    function stopTyping() {
+        typingTimer?.unsubscribe();
+        typingTimer = null;
+    }
+
+    function discardInput() {
+        const discardedInputs = [...stream.close(), ...backlog];
+        stream = openStream();
+        backlog = [];
+        stopTyping();
+        // The plugin releases a held key by itself, so a lost release costs the pilot nothing.
+        if (!discardedInputs.every(isRelease)) {
+            onDiscard();
+        }
+    }
+
+    function sendLegacyInput(input) {
+        lastLegacySeq = Math.max(lastLegacySeq + 1, Math.floor(scheduler.now()));
+        if (!sendText(JSON.stringify({...input, action: undefined, seq: lastLegacySeq}))) {
+            backlog.push(input);
+            discardInput();
+        }
+    }
+
+    function sendInput(input) {
+        if (isAcknowledged()) {
+            stream.sendInput(input);
+        } else if (!isRelease(input)) {
+            sendLegacyInput(input);
+        }
+    }
+
+    function sendNextTypedInput() {
+        if (backlog.length === 0) {
+            stopTyping();
+        } else if (stream.getUnacknowledgedCount() < TYPING_WINDOW_SIZE) {
+            sendInput(backlog.shift());
+        }
+    }
+
+    function appendToBacklog(inputs) {
+        if (backlog.length + inputs.length > MAX_BACKLOG_LENGTH) {
+            onDiscard();
+            return;
+        }
+        backlog.push(...inputs);
+        if (typingTimer === null) {
+            typingTimer = interval(TYPING_INTERVAL_MS, scheduler).subscribe(sendNextTypedInput);
+            sendNextTypedInput();
+        }
+    }
+
+    function submitInput(input) {
+        if (backlog.length === 0 && stream.getUnacknowledgedCount() < MAX_UNACKNOWLEDGED_COUNT) {
+            sendInput(input);
+        } else {
+            appendToBacklog([input]);
+        }
+    }
+
+    return {
+        pressKey({position, keyId, isHoldable}) {
+            const isHeld = isHoldable && isAcknowledged();
+            if (isHeld) {
+                heldKeys.add(`${position}/${keyId}`);
+            }
+            submitInput({t: 'key', pos: position, k: keyId, action: isHeld ? 'press' : undefined});
+        },
+        releaseKey({position, keyId}) {
+            if (heldKeys.delete(`${position}/${keyId}`)) {
+                submitInput({t: 'key', pos: position, k: keyId, action: 'release'});
+            }
+        },
+        turnKnob: ({position, knobId, knobPosition, stepCount}) => submitInput({t: 'knob', pos: position, k: knobId, knobPosition, stepCount}),
+        typeKeys: ({position, keyIds}) => appendToBacklog(keyIds.map((keyId) => ({t: 'key', pos: position, k: keyId}))),
+        handleAck: (ack) => stream.handleAck(ack),
+        sendWaitingInput: () => stream.sendWaitingInput(),
+        discardInput,
+    };
+}
