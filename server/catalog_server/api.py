@@ -7,7 +7,7 @@ from flask_smorest import Blueprint
 from flask_smorest.error_handler import ErrorSchema
 from werkzeug.exceptions import NotFound
 
-from catalog_server.revisions import find_current_revision
+from catalog_server.revisions import find_current_document
 from catalog_server.schemas import CatalogSchema, HealthSchema
 
 CACHE_HEADERS = {
@@ -30,7 +30,7 @@ document_outage = blueprint.alt_response(
 @document_outage
 def get_catalog() -> Response:
     """Get the newest revision that has not been withdrawn."""
-    revision = find_current_revision()
+    revision = find_current_document()
     if revision is None:
         raise NotFound("No catalog revision is published.")
 
@@ -50,5 +50,5 @@ def get_catalog() -> Response:
 @document_outage
 def get_health() -> tuple[dict[str, str], dict[str, str]]:
     """Check that the database is reachable and migrated."""
-    find_current_revision()
+    find_current_document()
     return {"status": "ok"}, {"Cache-Control": "no-store"}

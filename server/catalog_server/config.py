@@ -5,6 +5,7 @@ from collections.abc import Mapping
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import ArgumentError
 
+API_BIND_KEY = "api"
 DRIVER_NAME = "postgresql+psycopg"
 ACCEPTED_SCHEMES = ("postgresql", "postgres", DRIVER_NAME)
 EXPECTED_FORMAT = "Expected postgresql://USER:PASSWORD@HOST:PORT/DATABASE."
@@ -36,10 +37,12 @@ def parse_database_url(text: str) -> URL:
 
 
 def load_config(environment: Mapping[str, str]) -> dict[str, object]:
+    url = parse_database_url(environment.get("DATABASE_URL", "").strip())
     return {
-        "SQLALCHEMY_DATABASE_URI": parse_database_url(environment.get("DATABASE_URL", "").strip()),
-        # Replaces pooled connections that a database restart has closed.
-        "SQLALCHEMY_ENGINE_OPTIONS": {"pool_pre_ping": True},
+        "SQLALCHEMY_DATABASE_URI": url,
+        # A request runs one SELECT, so autocommit saves its BEGIN and ROLLBACK round trips.
+        # pool_pre_ping replaces connections that a database restart has closed.
+        "SQLALCHEMY_BINDS": {API_BIND_KEY: {"url": url, "isolation_level": "AUTOCOMMIT", "pool_pre_ping": True}},
         "API_TITLE": "LineSelect aircraft catalog",
         "API_VERSION": "1",
         "OPENAPI_VERSION": "3.1.0",

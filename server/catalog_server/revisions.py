@@ -5,14 +5,22 @@ import json
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import func, select, text
+from sqlalchemy import Row, func, select, text
 from sqlalchemy.orm import defer
 
+from catalog_server.config import API_BIND_KEY
 from catalog_server.database import CatalogRevision, db
 from catalog_server.errors import CatalogError
 
 NEWEST_FIRST = select(CatalogRevision).order_by(CatalogRevision.number.desc())
 CURRENT_REVISION = NEWEST_FIRST.where(CatalogRevision.withdrawn_at.is_(None)).limit(1)
+CURRENT_DOCUMENT = CURRENT_REVISION.with_only_columns(CatalogRevision.document, CatalogRevision.sha256)
+
+
+def find_current_document() -> Row[str, str] | None:
+    """Return `document` and `sha256` of the current revision, without the cost of a session and a transaction."""
+    with db.engines[API_BIND_KEY].connect() as connection:
+        return connection.execute(CURRENT_DOCUMENT).first()
 
 
 def find_current_revision() -> CatalogRevision | None:

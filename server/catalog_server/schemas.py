@@ -4,6 +4,7 @@
 Publishing loads every level with `unknown=RAISE` to catch misspelt field names.
 """
 
+from collections.abc import Callable
 from typing import Any
 
 from marshmallow import EXCLUDE, RAISE, Schema, ValidationError, fields, validate, validates_schema
@@ -22,11 +23,10 @@ def validate_printable(text: str) -> None:
 
 
 def create_text_field(description: str, pattern: str | None = None) -> fields.String:
-    validators = [validate.Length(min=1, max=MAX_TEXT_LENGTH), validate_printable]
-    pattern_validators = [validate.Regexp(pattern, error="Must match {regex}, got {input!r}.")] if pattern else []
-    return fields.String(
-        required=True, validate=[*validators, *pattern_validators], metadata={"description": description}
-    )
+    validators: list[Callable[[str], object]] = [validate.Length(min=1, max=MAX_TEXT_LENGTH), validate_printable]
+    if pattern is not None:
+        validators.append(validate.Regexp(pattern, error="Must match {regex}, got {input!r}."))
+    return fields.String(required=True, validate=validators, metadata={"description": description})
 
 
 def create_choice_field(choices: tuple[str, ...], *, required: bool = True) -> fields.String:
