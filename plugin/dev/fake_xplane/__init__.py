@@ -1,0 +1,1 @@
+"""A fake X-Plane that runs the unmodified plugin. Every screen that it shows is synthetic."""

@@ -1,0 +1,1 @@
+"""Aircraft profiles, their detection, and their datarefs and commands."""

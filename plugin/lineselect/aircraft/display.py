@@ -1,0 +1,43 @@
+"""Reads one unit's screen and lamps."""
+
+from ..decoders.common import Section, Values
+from ..screen import Row, Screen
+from .datarefs import Reader
+
+
+class SectionReader:
+    """Reads into two alternating buffers, so that an unchanged section costs one comparison and no decoding."""
+
+    def __init__(self, section: Section, readers: list[Reader | None]) -> None:
+        self._decode = section.decode
+        self._readers = [(index, *reader) for index, reader in enumerate(readers) if reader is not None]
+        self._values: Values = [[] for _ in readers]
+        self._decoded_values: Values = [[] for _ in readers]
+        self._rows = self._decode(self._decoded_values)
+
+    def read_rows(self) -> list[Row]:
+        values = self._values
+        for index, get_array, handle, element_count in self._readers:
+            get_array(handle, values[index], 0, element_count)
+        if values != self._decoded_values:
+            self._rows = self._decode(values)
+            self._values, self._decoded_values = self._decoded_values, values
+        return self._rows
+
+
+class Display:
+    def __init__(self, section_readers: list[SectionReader], lamp_readers: dict[str, Reader]) -> None:
+        """The last element that each of `lamp_readers` reads is the lamp's brightness."""
+        self._section_readers = section_readers
+        self._lamp_readers = lamp_readers
+
+    def read_screen(self) -> Screen:
+        rows: list[Row] = []
+        for section_reader in self._section_readers:
+            rows += section_reader.read_rows()
+        lit_lamps = [
+            lamp
+            for lamp, reader in self._lamp_readers.items()
+            if len(values := reader.read()) == reader.element_count and values[-1] > 0
+        ]
+        return Screen(tuple(rows), tuple(lit_lamps))

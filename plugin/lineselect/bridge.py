@@ -1,0 +1,204 @@
+"""The work of one flight loop: detection, receiving, keys, frames and announcements."""
+
+from . import PLUGIN_VERSION
+from .aircraft.identifiers import POSITIONS
+from .aircraft.loaded_aircraft import LoadedAircraft
+from .aircraft.tracker import AircraftChange, AircraftTracker
+from .config import Config
+from .input_router import InputRouter
+from .logger import Logger
+from .network.announcer import Announcer
+from .network.clients import MAX_CLIENT_COUNT, SUBSCRIPTION_DURATION_MS, ClientTable, Subscription, is_local_address
+from .network.transport import Endpoint, Transport
+from .protocol.messages import (
+    PROTOCOL_VERSION,
+    MalformedMessageError,
+    Message,
+    Ping,
+    Subscribe,
+    encode_message,
+    parse_message,
+)
+from .protocol.streams import INPUT_TIMEOUT_MS
+from .publisher import FramePublisher
+from .system import Interval, System
+
+HEARTBEAT_INTERVAL_MS = 1000
+KEEPALIVE = encode_message({"t": "keepalive"})
+
+
+class Bridge:
+    """Exists while the plugin is enabled."""
+
+    def __init__(
+        self,
+        *,
+        system: System,
+        config: Config,
+        tracker: AircraftTracker,
+        logger: Logger,
+        installation_id: str,
+        simulator_version: int,
+    ) -> None:
+        self._config = config
+        self._tracker = tracker
+        self._logger = logger
+        self._installation_id = installation_id
+        self._simulator_version = simulator_version
+        self._transport = Transport(system, config, logger)
+        self._announcer = Announcer(system, config, self._transport, logger)
+        self._clients = ClientTable()
+        self._input_router = InputRouter(tracker)
+        self._publishers = {position: FramePublisher(position, self._transport, logger) for position in POSITIONS}
+        self._heartbeat_interval = Interval(HEARTBEAT_INTERVAL_MS)
+        self._previous_frame_ms: int | None = None
+        self._is_backlog_expired = False
+        self._dropped_datagram_count = 0
+        self._steps = (
+            self._discard_expired_input,
+            self._track_aircraft,
+            self._receive_messages,
+            self._dispatch_keys,
+            self._publish_frames,
+            self._send_heartbeat,
+        )
+
+    def run_frame(self, now_ms: int) -> None:
+        """A step that raises is logged and does not prevent the later steps."""
+        for step in self._steps:
+            try:
+                step(now_ms)
+            except Exception as error:
+                self._logger.log_exception(step.__name__.lstrip("_"), error)
+
+    def unload_aircraft(self) -> None:
+        self._tracker.invalidate()
+        self._input_router.reset()
+
+    def close(self) -> None:
+        self._transport.close()
+        self.unload_aircraft()
+
+    def describe_network(self) -> dict[str, object]:
+        return {
+            "UDP port": self._transport.port,
+            "Announcing on": ", ".join(self._announcer.addresses),
+            "Connected devices": len(self._clients.list_subscribers()),
+            "Dropped datagrams": self._dropped_datagram_count + self._transport.oversized_datagram_count,
+        }
+
+    def _discard_expired_input(self, now_ms: int) -> None:
+        # X-Plane suspends flight loops while it loads and in its menus. Keys from before must not fire afterwards.
+        previous_frame_ms, self._previous_frame_ms = self._previous_frame_ms, now_ms
+        if previous_frame_ms is not None and now_ms - previous_frame_ms > INPUT_TIMEOUT_MS:
+            self._is_backlog_expired = True
+            self._input_router.reset()
+
+    def _track_aircraft(self, now_ms: int) -> None:
+        change = self._tracker.update(now_ms)
+        aircraft = self._tracker.aircraft
+        if change is None or aircraft is None:
+            return
+        for publisher in self._publishers.values():
+            publisher.set_aircraft(aircraft, self._tracker.generation)
+        self._heartbeat_interval.expire()
+        if change is AircraftChange.REPLACED:
+            self._send_to_subscribers(
+                encode_message({"t": "acf", "acf": aircraft.key, "generation": self._tracker.generation})
+            )
+            self._input_router.reset()
+        self._send_to_subscribers(self._encode_hello(aircraft, now_ms))
+
+    def _receive_messages(self, now_ms: int) -> None:
+        if not self._transport.ensure_open(now_ms):
+            return
+        self._clients.remove_expired(now_ms)
+        datagrams = self._transport.receive_datagrams()
+        selected_datagrams = self._clients.select_datagrams(datagrams)
+        self._dropped_datagram_count += len(datagrams) - len(selected_datagrams)
+        # One reply per frame answers all messages of the same kind, which bounds the replies to a flood.
+        replies: dict[tuple[Endpoint, str], bytes] = {}
+        for datagram, endpoint in selected_datagrams:
+            message = self._parse_datagram(datagram, endpoint)
+            if message is not None:
+                self._handle_message(message, endpoint, replies, now_ms)
+        for (endpoint, _), reply in replies.items():
+            self._transport.send(reply, endpoint)
+        if self._transport.is_drained:
+            self._is_backlog_expired = False
+
+    def _parse_datagram(self, datagram: bytes, endpoint: Endpoint) -> Message | None:
+        if not self._config.allow_public_addresses and not is_local_address(endpoint[0]):
+            self._drop_datagram("public", endpoint, "it is not a local address; see allow_public_addresses")
+            return None
+        try:
+            return parse_message(datagram)
+        except MalformedMessageError as error:
+            self._drop_datagram("malformed", endpoint, str(error))
+            return None
+
+    def _drop_datagram(self, category: str, endpoint: Endpoint, reason: str) -> None:
+        self._dropped_datagram_count += 1
+        self._logger.log_once(f"drop {category}", f"Dropped a datagram from {endpoint[0]}: {reason}.")
+
+    def _handle_message(
+        self, message: Message, endpoint: Endpoint, replies: dict[tuple[Endpoint, str], bytes], now_ms: int
+    ) -> None:
+        client = self._clients.admit_client(endpoint, now_ms)
+        if client is None:
+            self._drop_datagram("clients", endpoint, f"{MAX_CLIENT_COUNT} devices are already connected")
+        elif isinstance(message, Subscribe):
+            expiry_ms = now_ms + SUBSCRIPTION_DURATION_MS
+            client.subscriptions[message.position] = Subscription(message.protocol_version, expiry_ms)
+            reply_key = (endpoint, f"hello {message.position}")
+            if self._tracker.aircraft is not None and reply_key not in replies:
+                replies[reply_key] = self._encode_hello(self._tracker.aircraft, now_ms)
+        elif isinstance(message, Ping):
+            echo = {} if message.sent_at_ms is None else {"sentAtMs": message.sent_at_ms}
+            replies[endpoint, "pong"] = encode_message({"t": "pong", **echo})
+        elif message.stream_id is not None and message.seq is not None:
+            accepted_seq = self._input_router.route_stream(message.stream_id, message.seq, message, client, now_ms)
+            if accepted_seq > 0:
+                ack = {"t": "ack", "streamId": message.stream_id, "seq": accepted_seq}
+                replies[endpoint, f"ack {message.stream_id}"] = encode_message(ack)
+        elif not self._is_backlog_expired:
+            self._input_router.route_unacknowledged(message, client, now_ms)
+
+    def _dispatch_keys(self, now_ms: int) -> None:
+        for position in self._input_router.dispatch_keys(now_ms):
+            self._publishers[position].start_fast_polling(now_ms)
+
+    def _publish_frames(self, now_ms: int) -> None:
+        subscribers = self._clients.list_subscribers()
+        if subscribers and self._tracker.aircraft is not None:
+            for publisher in self._publishers.values():
+                publisher.publish(subscribers, now_ms)
+
+    def _send_heartbeat(self, now_ms: int) -> None:
+        aircraft = self._tracker.aircraft
+        if aircraft is not None and self._transport.ensure_open(now_ms) and self._heartbeat_interval.poll(now_ms):
+            self._send_to_subscribers(KEEPALIVE)
+            self._announcer.announce(self._encode_hello(aircraft, now_ms), now_ms)
+
+    def _send_to_subscribers(self, datagram: bytes) -> None:
+        for client in self._clients.list_subscribers():
+            self._transport.send(datagram, client.endpoint)
+
+    def _encode_hello(self, aircraft: LoadedAircraft, now_ms: int) -> bytes:
+        return encode_message(
+            {
+                "t": "hello",
+                "name": self._config.name,
+                "sim": self._simulator_version,
+                "acf": aircraft.key,
+                "port": self._transport.port,
+                "protocolVersion": PROTOCOL_VERSION,
+                "pluginVersion": PLUGIN_VERSION,
+                "installationId": self._installation_id,
+                "generation": self._tracker.generation,
+                "pluginTimeMs": now_ms,
+                "usesDefaultFms": aircraft.profile.uses_default_fms,
+                "positions": list(aircraft.units),
+                "unavailableKeyIds": aircraft.unavailable_key_ids,
+            }
+        )

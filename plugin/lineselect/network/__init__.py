@@ -1,0 +1,1 @@
+"""The UDP socket, the network interfaces and the clients."""

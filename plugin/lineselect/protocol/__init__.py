@@ -1,0 +1,1 @@
+"""The wire format and the input streams. No module here performs I/O."""
