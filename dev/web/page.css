@@ -46,3 +46,13 @@ body,
     font-family: 'MaterialDesignIcons';
     src: url('../../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
+
+/* The app draws its own focus state, and a phone has no scroll bars. */
+input,
+textarea {
+    outline: none;
+}
+
+* {
+    scrollbar-width: none;
+}

@@ -34,6 +34,7 @@ export const typography = {
     strong: createTextStyle(14, fonts.semiBold),
     secondary: createTextStyle(14, fonts.regular),
     label: createTextStyle(13, fonts.semiBold),
+    note: createTextStyle(13, fonts.regular),
     caption: createTextStyle(12, fonts.regular),
     badge: createTextStyle(11, fonts.semiBold),
     sectionHeading: {...createTextStyle(12, fonts.semiBold), letterSpacing: 0.7, textTransform: 'uppercase'},

@@ -1,0 +1,17 @@
+import {useEffect, useState} from 'react';
+import {Keyboard} from 'react-native';
+
+/** Returns true while the on-screen keyboard is shown. */
+export function useIsKeyboardVisible() {
+    const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
+
+    useEffect(() => {
+        const subscriptions = [
+            Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
+            Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
+        ];
+        return () => subscriptions.forEach((subscription) => subscription.remove());
+    }, []);
+
+    return isVisible;
+}

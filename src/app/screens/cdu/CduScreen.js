@@ -1,0 +1,51 @@
+import {useCallback, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useBackButton} from 'app/hooks/useBackButton';
+import {useWindowClass} from 'app/hooks/useWindowClass';
+import {EntryPanel} from 'app/screens/entry/EntryPanel';
+import {selectSelectedUnit} from 'app/stores/cockpitStore';
+import {useCockpit, usePreferences} from 'app/stores/hooks';
+import {Banner} from './Banner';
+import {DisplayOnlyView} from './DisplayOnlyView';
+import {TopStrip} from './TopStrip';
+import {UnitDeck} from './UnitDeck';
+import {useBanner} from './useBanner';
+
+function CockpitView({isShown, tabBar}) {
+    const {isShort, isPhoneLandscape} = useWindowClass();
+    const banner = useBanner();
+    const unit = useCockpit(selectSelectedUnit);
+    const [isEntryRequested, setIsEntryRequested] = useState(false);
+    const hasScratchpad = unit.layout.unitKind === 'cdu';
+    const isEntryOpen = isEntryRequested && hasScratchpad;
+    const toggleEntry = useCallback(() => setIsEntryRequested((isRequested) => !isRequested), []);
+    useBackButton(isShown && isEntryOpen, toggleEntry);
+    const isBannerInStrip = isShort || isEntryOpen;
+
+    return (
+        <>
+            <TopStrip
+                banner={isBannerInStrip ? banner : null}
+                isEntryOpen={isEntryOpen}
+                onToggleEntry={hasScratchpad ? toggleEntry : undefined}
+                tabBar={tabBar}
+            />
+            {banner && !isBannerInStrip && <Banner key={banner.title} banner={banner} />}
+            <View style={[styles.body, isPhoneLandscape && styles.landscapeBody]}>
+                <UnitDeck arrangement={isEntryOpen ? 'lineSelect' : 'full'} />
+                {isEntryOpen && isShown && <EntryPanel unit={unit} />}
+            </View>
+        </>
+    );
+}
+
+/** The CDU tab while a simulator is chosen. `isShown` is false behind another tab. */
+export function CduScreen({isShown, tabBar}) {
+    const isDisplayOnly = usePreferences((preferences) => preferences.displayOnly);
+    return isDisplayOnly ? <DisplayOnlyView isShown={isShown} /> : <CockpitView isShown={isShown} tabBar={tabBar} />;
+}
+
+const styles = StyleSheet.create({
+    body: {flex: 1},
+    landscapeBody: {flexDirection: 'row'},
+});

@@ -1,0 +1,58 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SegmentedControl, StatusMessage, Text} from 'app/components';
+import {useIsKeyboardVisible} from 'app/hooks/useIsKeyboardVisible';
+import {useWindowClass} from 'app/hooks/useWindowClass';
+import {spacing} from 'app/theme';
+import {KeyboardCapture} from './KeyboardCapture';
+import {PageKeys} from './PageKeys';
+import {RouteChips} from './RouteChips';
+import {useTextEntry} from './useTextEntry';
+
+const MODES = ['keyboard', 'route'];
+
+/** Replaces the keypad of `unit` with keyboard entry or the pasted route. Beside the on-screen keyboard it takes as little room as it can. */
+export function EntryPanel({unit}) {
+    const {t} = useTranslation();
+    const {isPhoneLandscape, isShort, isLarge} = useWindowClass();
+    const isKeyboardVisible = useIsKeyboardVisible();
+    const entry = useTextEntry(unit);
+    const [mode, setMode] = useState('keyboard');
+    const isRouteMode = mode === 'route';
+    const isCramped = isKeyboardVisible && isShort;
+    const routeHeightStyle = isLarge ? styles.tabletRoutePanel : styles.phoneRoutePanel;
+
+    return (
+        <View testID="entry-panel" style={[styles.panel, isPhoneLandscape ? styles.sidePanel : isRouteMode && routeHeightStyle]}>
+            <View style={styles.header}>
+                <SegmentedControl
+                    label={t('entry.mode')}
+                    options={MODES.map((value) => ({value, label: t(`entry.modes.${value}`)}))}
+                    value={mode}
+                    onChange={setMode}
+                    isDense
+                />
+                {isRouteMode ? (
+                    <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.hint}>
+                        {t('entry.routeHint')}
+                    </Text>
+                ) : (
+                    <KeyboardCapture position={unit.position} onType={entry.typeText} />
+                )}
+            </View>
+            {!isCramped && <PageKeys unit={unit} entry={entry} />}
+            {entry.error && <StatusMessage text={entry.error} />}
+            {isRouteMode && <RouteChips layout={unit.layout} entry={entry} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: {width: '100%', maxWidth: 720, alignSelf: 'center', gap: spacing.xs + 2, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs},
+    sidePanel: {width: '48%', alignSelf: 'stretch', paddingTop: 0},
+    phoneRoutePanel: {height: '50%'},
+    tabletRoutePanel: {height: '38%'},
+    header: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+    hint: {flex: 1},
+});

@@ -1,0 +1,16 @@
+// Letters and digits alone, so that "md11", "MD-11" and "munzel" all match.
+function foldText(text) {
+    return text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(/[^a-z0-9]/g, '');
+}
+
+/** Returns true if every word of `query` occurs in one of `texts`, ignoring case, accents and punctuation. */
+export function matchesQuery(query, texts) {
+    const foldedTexts = texts.map(foldText);
+    return query
+        .split(/\s+/)
+        .map(foldText)
+        .every((word) => foldedTexts.some((text) => text.includes(word)));
+}
