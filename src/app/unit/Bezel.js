@@ -29,8 +29,14 @@ function Screw({center, angle, scale}) {
 function PageDots({pageIndex, pageCount, scale}) {
     const {unit} = useTheme();
     const size = PAGE_DOT_SIZE * scale;
-    const dotStyle = {width: size, height: size, borderRadius: size, marginLeft: size, backgroundColor: unit.legend};
-    return Array.from({length: pageCount}, (_, index) => <View key={index} style={[dotStyle, index !== pageIndex && styles.inactiveDot]} />);
+    const dotStyle = {width: size, height: size, borderRadius: size, marginLeft: 0.8 * size, backgroundColor: unit.legend};
+    return (
+        <View testID="page-dots" style={[unitStyles.row, {marginLeft: 0.6 * size}]}>
+            {Array.from({length: pageCount}, (_, index) => (
+                <View key={index} style={[dotStyle, index !== pageIndex && styles.inactiveDot]} />
+            ))}
+        </View>
+    );
 }
 
 /** The position's name. For screen readers it stands for the whole bezel, and its action opens the menu of the long press. */

@@ -1,4 +1,4 @@
-const DIGIT_COUNTS = {left: 5, right: 6};
+export const DIGIT_COUNTS = {left: 5, right: 6};
 
 /** The two hemisphere lamps of each field, upper one first. */
 export const HEMISPHERES = {left: ['N', 'S'], right: ['E', 'W']};

@@ -6,7 +6,11 @@ const REFERENCE_HEIGHT = 300;
 const PADDING = 4;
 const CAP_INSET = 3.5;
 const FUNCTION_CAP_SIDE_INSET = 4.5;
+/** Bounds of a letter cap's width divided by its height. */
+const MIN_SQUARE_ASPECT = 0.68;
 const MAX_SQUARE_ASPECT = 1.12;
+/** Legends grow with the keypad's area beyond this one, so the tall keys of a tablet do not look empty. */
+const LEGEND_REFERENCE_AREA = 390 * 400;
 /** The mean advance of the legend font's widest words. */
 const LEGEND_ADVANCE_EM = 0.58;
 const ICON_CHARACTER_COUNT = 2;
@@ -22,7 +26,7 @@ function computeCapRect(cell, cellRect, scale) {
     const diameter = Math.min(width, height + 2 * scale);
     return cell.shape === 'round'
         ? createCenteredRect(getCenter(cellRect), diameter, diameter)
-        : createCenteredRect(getCenter(cellRect), Math.min(width, MAX_SQUARE_ASPECT * height), height);
+        : createCenteredRect(getCenter(cellRect), Math.min(width, MAX_SQUARE_ASPECT * height), Math.min(height, width / MIN_SQUARE_ASPECT));
 }
 
 function computeLegendSize(cell, capRect, keypad, scale) {
@@ -41,6 +45,7 @@ function computeLegendSize(cell, capRect, keypad, scale) {
 export function computeKeypadGroup(layout, rect) {
     const {keypad} = layout;
     const scale = computeScale(rect, REFERENCE_HEIGHT);
+    const legendScale = Math.max(scale, Math.sqrt((rect.width * rect.height) / LEGEND_REFERENCE_AREA));
     const padding = PADDING * scale;
     const topPadding = rect.top === 0 ? padding : 0;
     const getX = (col) => padding + (col * (rect.width - 2 * padding)) / keypad.columnCount;
@@ -54,7 +59,7 @@ export function computeKeypadGroup(layout, rect) {
         const right = key.col + key.w === keypad.columnCount ? rect.width : getX(key.col + key.w);
         const bottom = key.row + key.h === keypad.rowCount ? rect.height : getY(key.row + key.h);
         const hitRect = createRect(left, top, right - left, bottom - top);
-        return {key, hitRect, capRect: toLocalRect(capRect, hitRect), legendSize: computeLegendSize(key, capRect, keypad, scale)};
+        return {key, hitRect, capRect: toLocalRect(capRect, hitRect), legendSize: computeLegendSize(key, capRect, keypad, legendScale)};
     }
 
     const keys = [...layout.keys.filter((key) => key.shape !== 'lineSelect'), ...keypad.localCells];

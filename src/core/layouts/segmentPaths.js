@@ -6,8 +6,9 @@ const HALF_STROKE = 0.095 * WIDTH;
 const JOINT_GAP = 0.55;
 const SLANT = Math.tan((5 * Math.PI) / 180);
 const DEGREE_RADIUS = 2.7;
-/** A degree sign needs more room than the gap between two digits. */
+/** A mark needs more room than the gap between two digits. */
 const DEGREE_ADVANCE = 5;
+const POINT_ADVANCE = 3;
 const MARGIN = 5;
 
 const [LEFT, RIGHT, TOP, MIDDLE, BOTTOM] = [HALF_STROKE, WIDTH - HALF_STROKE, HALF_STROKE, HEIGHT / 2, HEIGHT - HALF_STROKE];
@@ -74,7 +75,7 @@ function createCharacterPath(character, left) {
 
 /**
  * Returns `{viewBox, litPath, unlitPath}` for seven-segment `cells`. The paths need the even-odd fill rule, which hollows the degree sign.
- * The view box always has room for one degree sign, so the digits keep their size when the marks change.
+ * The view box always has room for one mark of each kind, so the digits keep their size when the marks change.
  */
 export function createSegmentPaths(cells) {
     let left = 0;
@@ -84,15 +85,15 @@ export function createSegmentPaths(cells) {
         litPath += createCharacterPath(character, left);
         unlitPath += createCharacterPath(character === '-' ? '-' : '8', left);
         if (hasPoint) {
-            litPath += createCirclePath(left + (WIDTH + PITCH) / 2, BOTTOM, 1.9);
+            litPath += createCirclePath(left + (WIDTH + PITCH + POINT_ADVANCE) / 2, BOTTOM, 2.1);
         }
         if (hasDegree) {
             const x = left + (WIDTH + PITCH + DEGREE_ADVANCE) / 2;
             litPath += createCirclePath(x, DEGREE_RADIUS, DEGREE_RADIUS + 0.5) + createCirclePath(x, DEGREE_RADIUS, DEGREE_RADIUS - 1.1);
         }
-        left += PITCH + (hasDegree ? DEGREE_ADVANCE : 0);
+        left += PITCH + Math.max(hasDegree ? DEGREE_ADVANCE : 0, hasPoint ? POINT_ADVANCE : 0);
     }
-    const width = Math.max(left, cells.length * PITCH + DEGREE_ADVANCE) + MARGIN;
+    const width = Math.max(left, cells.length * PITCH + DEGREE_ADVANCE + POINT_ADVANCE) + MARGIN;
     const origin = (left - (PITCH - WIDTH) - width) / 2;
     return {viewBox: `${origin} ${-MARGIN} ${width} ${HEIGHT + 2 * MARGIN}`, litPath, unlitPath};
 }

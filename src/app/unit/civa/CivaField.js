@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {formatCivaField, formatFromTo, HEMISPHERES, stringifyCivaField} from 'core/layouts/civaField';
+import {DIGIT_COUNTS, formatCivaField, formatFromTo, HEMISPHERES, stringifyCivaField} from 'core/layouts/civaField';
 import {createSegmentPaths} from 'core/layouts/segmentPaths';
 import {useTheme} from 'app/theme';
 import {Caption, Legend} from '../Legend';
@@ -72,8 +72,8 @@ export function CivaField({side, rect, isGreen}) {
     const {t} = useTranslation();
     const field = useCivaField(side);
     const color = useSegmentColor(isGreen);
-    // Both fields have room for their digits and for 2.3 more digit widths, so their digits are the same size.
-    const digitWidth = Math.min(rect.width / (side === 'left' ? 7.2 : 8.2), 0.36 * rect.height);
+    // The marks, the hemisphere lamps and the margins take the same number of digit widths in both fields, so all digits have one size.
+    const digitWidth = Math.min(rect.width / (DIGIT_COUNTS[side] + 2.2), 0.36 * rect.height);
     const lampSize = 0.72 * digitWidth;
     return (
         <View
@@ -81,7 +81,7 @@ export function CivaField({side, rect, isGreen}) {
             role="img"
             aria-label={t('unit.civa.field', {name: getFieldName(t, side, field.quantity), value: stringifyCivaField(field)})}
             style={[unitStyles.absolute, unitStyles.row, rect]}>
-            <SegmentDigits cells={field.cells} width={(side === 'left' ? 5.7 : 6.75) * digitWidth} height={rect.height} color={color} />
+            <SegmentDigits cells={field.cells} width={(DIGIT_COUNTS[side] + 0.55) * 1.06 * digitWidth} height={rect.height} color={color} />
             <View style={{width: lampSize}}>
                 {HEMISPHERES[side].map((letter) => (
                     <Legend key={letter} size={lampSize} color={color} style={letter !== field.hemisphere && styles.unlit}>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, Text, View} from 'react-native';
-import {clamp, insetRect} from 'core/layouts/rect';
+import {clamp, insetRect, toLocalRect} from 'core/layouts/rect';
 import {fonts, radii, useTheme} from 'app/theme';
 import {unitStyles} from '../unitStyles';
 import {getGlassRadius} from './Glass';
@@ -20,6 +20,18 @@ function getStatus(linkState, hasInputFailure) {
     return linkState === 'stale' ? linkState : null;
 }
 
+/** A border thick enough to fill the glass's lower corners, clipped to the outline's shape, so that it joins the band without a gap. */
+function Outline({rect, radius, color}) {
+    const outerRect = insetRect(rect, -OUTLINE_WIDTH);
+    const outerRadius = radius + OUTLINE_WIDTH;
+    const borderRect = toLocalRect(insetRect(rect, -outerRadius), outerRect);
+    return (
+        <View style={[styles.clip, outerRect, {borderTopLeftRadius: outerRadius, borderTopRightRadius: outerRadius}]}>
+            <View style={[unitStyles.overlay, borderRect, {borderColor: color, borderWidth: outerRadius, borderRadius: radius + outerRadius}]} />
+        </View>
+    );
+}
+
 /** Outlines the glass and covers the lamps with a message while the link is down or input was lost. */
 export function StatusBand({geometry, isGreen, linkState, hostName, hasInputFailure}) {
     const {t} = useTranslation();
@@ -35,18 +47,11 @@ export function StatusBand({geometry, isGreen, linkState, hostName, hasInputFail
     const detail = t(`unit.status.${status}.detail`, {name: hostName});
     const band = insetRect(geometry.band, -OUTLINE_WIDTH, 0);
     const fontSize = clamp((band.width - 16 * scale) / ((title.length + detail.length + 1) * ADVANCE_EM), 10 * scale, 12.5 * scale);
-    const topRadius = getGlassRadius(geometry, isGreen) + OUTLINE_WIDTH;
     const bottomRadius = radii.glass * scale;
     const textStyle = {fontSize, color: colors.background};
     return (
         <>
-            <View
-                style={[
-                    styles.outline,
-                    insetRect(glass, -OUTLINE_WIDTH),
-                    {borderColor: color, borderTopLeftRadius: topRadius, borderTopRightRadius: topRadius},
-                ]}
-            />
+            <Outline rect={glass} radius={getGlassRadius(geometry, isGreen)} color={color} />
             <View
                 accessible
                 role="alert"
@@ -70,7 +75,7 @@ export function StatusBand({geometry, isGreen, linkState, hostName, hasInputFail
 }
 
 const styles = StyleSheet.create({
-    outline: {position: 'absolute', pointerEvents: 'none', borderWidth: OUTLINE_WIDTH},
+    clip: {position: 'absolute', pointerEvents: 'none', overflow: 'hidden'},
     title: {fontFamily: fonts.semiBold, includeFontPadding: false},
     detail: {fontFamily: fonts.medium, includeFontPadding: false, flexShrink: 1},
 });

@@ -1,4 +1,4 @@
-import {Platform, StyleSheet} from 'react-native';
+import {PixelRatio, Platform, StyleSheet} from 'react-native';
 import {decodeStyle} from 'core/protocol/cellEncoding';
 import {fonts} from 'app/theme';
 import {createGlowStyle} from '../unitStyles';
@@ -25,7 +25,7 @@ function createStylesForDigit(styleDigit, {grid, unit, isGreen, glassColor}) {
     const glyphColor = inverse ? glassColor : color;
     const fontSize = size === 'S' ? grid.smallFontSize : largeFontSize;
     const letterSpacing = cellWidth - ADVANCE_EM * fontSize;
-    const strokeWidth = Math.max(STROKE_WIDTH_EM * fontSize, 1);
+    const strokeWidth = Math.max(PixelRatio.roundToNearestPixel(STROKE_WIDTH_EM * fontSize), 1);
     const shapeWidth = (BOX_WIDTH_PER_CELL * cellWidth * fontSize) / largeFontSize;
     const shapeHeight = BOX_HEIGHT_EM * fontSize;
     const shape = {position: 'absolute', top: baseline - shapeHeight, width: shapeWidth, height: shapeHeight, marginLeft: (cellWidth - shapeWidth) / 2};

@@ -14,9 +14,10 @@ const LOCK_SIZE = 8.5;
 const TICK_OPACITY = 0.8;
 
 function LockBadge({cell: {key, capRect}, scale}) {
-    const inset = key.shape === 'round' ? 0.13 * capRect.width : 2.5 * scale;
-    const top = key.shape === 'round' ? 1.5 * inset : inset;
-    return <LegendIcon name="lock" size={LOCK_SIZE * scale} style={[unitStyles.lock, {right: inset, top}]} />;
+    const size = Math.min(LOCK_SIZE * scale, 0.24 * capRect.width);
+    const inset = Math.min(3 * scale, 0.06 * capRect.width);
+    // A round cap has no corner, so its badge sits lower, where the cap is wider.
+    return <LegendIcon name="lock" size={size} style={[unitStyles.lock, {right: inset, top: key.shape === 'round' ? 0.24 * capRect.width : inset}]} />;
 }
 
 /** A key that sends a packet. The view is its hit area; its group handles the touches. `children` stand above the legend. */
@@ -64,6 +65,7 @@ export function LitKey(keyProps) {
         marginTop: 2 * scale,
         marginBottom: 0.2 * cell.legendSize,
         backgroundColor: unit.groove,
+        boxShadow: unit.lampShadow,
     };
     const litCapProps = isLit && !isExec ? {gradient: unit.litKeycap, legendColor: unit.insLight} : null;
     return (

@@ -30,7 +30,7 @@ function MainLegend({cell: {key, capRect, legendSize}, state, color, style}) {
         );
     }
     if (key.icon && key.label === '') {
-        return <LegendIcon name={key.icon} size={1.1 * legendSize} style={style} />;
+        return <LegendIcon name={key.icon} size={1.15 * legendSize} style={style} />;
     }
     if (key.icon || key.suffix) {
         const isStacked = key.shape === 'square';
@@ -56,7 +56,7 @@ export function KeyLegend({cell, scale, state, color, style}) {
         return (
             <View style={[unitStyles.fill, style]}>
                 <View style={[unitStyles.centered, styles.upperHalf]}>
-                    <Legend size={Math.min(15 * scale, 0.3 * capRect.height)} color={unit.shiftLegend}>
+                    <Legend size={Math.min(0.31 * capRect.width, 0.3 * capRect.height)} color={unit.shiftLegend}>
                         {key.shiftLabel}
                     </Legend>
                 </View>
