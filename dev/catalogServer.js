@@ -62,13 +62,17 @@ export async function startCatalogServer({port = 0, databaseName, countsRequests
 }
 
 async function runDevelopmentServer() {
-    // Exiting stops gunicorn through the exit handler of `startGunicorn`.
+    let server;
+    // During start-up, exiting stops gunicorn through the exit handler of `startGunicorn`.
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-        process.on(signal, () => process.exit(0));
+        process.on(signal, async () => {
+            await server?.close();
+            process.exit(0);
+        });
     }
 
     const pythonPath = await findServerPython();
-    const server = await serveDatabase({pythonPath, databaseUrl: getDatabaseUrl(), port: CATALOG_SERVER_PORT, onRequest: console.log});
+    server = await serveDatabase({pythonPath, databaseUrl: getDatabaseUrl(), port: CATALOG_SERVER_PORT, onRequest: console.log});
     try {
         console.log(await server.publishCatalog(BUNDLED_CATALOG_PATH));
     } catch (error) {

@@ -4,6 +4,7 @@
 Publishing loads every level with `unknown=RAISE` to catch misspelt field names.
 """
 
+import unicodedata
 from collections.abc import Callable
 from typing import Any
 
@@ -17,13 +18,15 @@ MAX_TEXT_LENGTH = 64
 MAX_REVISION = 2**31 - 1
 
 
-def validate_printable(text: str) -> None:
+def validate_text(text: str) -> None:
     if not text.isprintable() or text != text.strip():
         raise ValidationError(f"Must be printable text without leading or trailing spaces, got {text!r}.")
+    if not unicodedata.is_normalized("NFC", text):
+        raise ValidationError(f"Must use precomposed characters (Unicode NFC), got {text!a}.")
 
 
 def create_text_field(description: str, pattern: str | None = None) -> fields.String:
-    validators: list[Callable[[str], object]] = [validate.Length(min=1, max=MAX_TEXT_LENGTH), validate_printable]
+    validators: list[Callable[[str], object]] = [validate.Length(min=1, max=MAX_TEXT_LENGTH), validate_text]
     if pattern is not None:
         validators.append(validate.Regexp(pattern, error="Must match {regex}, got {input!r}."))
     return fields.String(required=True, validate=validators, metadata={"description": description})

@@ -83,6 +83,7 @@ def test_names_the_cause_of_an_invalid_file(get_error_message, content, expected
         ({"displayName": ""}, "displayName: Length must be between 1 and 64"),
         ({"displayName": "CIVA\x00"}, "displayName: Must be printable"),
         ({"displayName": "\ud800"}, "displayName: Must be printable"),
+        ({"developer": "Mu\u0308nzel"}, "developer: Must use precomposed characters"),
         ({"layoutId": "civa\n"}, "layoutId: Must be printable"),
         ({"tierRequired": "Pro"}, "tierRequired: Must be one of free, plus, pro, got 'Pro'"),
         ({"positions": ["captain"]}, "positions.0: Must be one of"),
