@@ -19,6 +19,7 @@
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
     <uses-feature android:name="android.hardware.wifi" android:required="false" />
 
+    <!-- The app is in English only, and a right-to-left locale must not mirror the unit. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
