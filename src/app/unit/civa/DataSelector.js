@@ -12,7 +12,7 @@ import {Legend, LegendIcon} from '../Legend';
 import {createBackgroundStyle, createGradientStyle, stateStyles, unitStyles} from '../unitStyles';
 import {useFrame} from '../useFrame';
 import {CaptionRow} from './CivaField';
-import {useKnob} from './useKnob';
+import {POINTER_ONLY_PROPS, useKnob} from './useKnob';
 
 const KNURL_COUNT = 48;
 const DRAG_ACTIVATION_DISTANCE = 4;
@@ -108,8 +108,7 @@ export function DataSelector({rect, captionScale, ...inputProps}) {
             {SELECTOR_POSITIONS.map((label, index) => (
                 <Pressable
                     key={label}
-                    aria-hidden
-                    tabIndex={-1}
+                    {...POINTER_ONLY_PROPS}
                     testID={`knob-${position}-SELECTOR-${label}`}
                     onPress={() => knob.selectIndex(index)}
                     style={({pressed}) => [

@@ -10,7 +10,7 @@ import {GestureArea} from '../GestureArea';
 import {Legend, LegendIcon} from '../Legend';
 import {createBackgroundStyle, stateStyles, unitStyles} from '../unitStyles';
 import {useFrame} from '../useFrame';
-import {useKnob} from './useKnob';
+import {POINTER_ONLY_PROPS, useKnob} from './useKnob';
 
 const DIGITS = [...'0123456789'];
 const DRAG_ACTIVATION_DISTANCE = 6;
@@ -82,8 +82,8 @@ export function Thumbwheel({rect, scale, ...inputProps}) {
                     ))}
                 </Animated.View>
             </View>
-            <Pressable aria-hidden tabIndex={-1} testID={`knob-${position}-THUMBWHEEL-previous`} onPress={() => tapNeighbor(-1)} style={styles.upperTarget} />
-            <Pressable aria-hidden tabIndex={-1} testID={`knob-${position}-THUMBWHEEL-next`} onPress={() => tapNeighbor(1)} style={styles.lowerTarget} />
+            <Pressable {...POINTER_ONLY_PROPS} testID={`knob-${position}-THUMBWHEEL-previous`} onPress={() => tapNeighbor(-1)} style={styles.upperTarget} />
+            <Pressable {...POINTER_ONLY_PROPS} testID={`knob-${position}-THUMBWHEEL-next`} onPress={() => tapNeighbor(1)} style={styles.lowerTarget} />
             {knob.state === 'locked' && <LegendIcon name="lock" size={10 * scale} style={[unitStyles.lock, {left: 4 * scale, top: 4 * scale}]} />}
         </GestureArea>
     );

@@ -6,6 +6,9 @@ import {useReduceMotion} from 'app/hooks/useReduceMotion';
 import {ADJUST_ACTIONS, getAdjustStep} from '../adjustActions';
 import {DURATIONS_MS, useAnimatedTarget} from '../animation';
 
+/** Hides a knob's tappable labels from screen readers, which adjust the knob itself. */
+export const POINTER_ONLY_PROPS = {accessible: false, 'aria-hidden': true, tabIndex: -1};
+
 /**
  * The state of a knob with one detent for each of `knobPositions` and a stop at both ends.
  *
