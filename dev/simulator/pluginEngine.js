@@ -79,7 +79,7 @@ export function createPluginEngine({
     }
 
     function startGeneration() {
-        generation = Math.max(generation + 1, scheduler.now());
+        generation = Math.max(generation + 1, Math.floor(scheduler.now()));
         inputReceiver = createInputReceiver({scheduler, aircraft, onExecute: handleExecutedInput});
         frames = {};
         for (const {endpoint} of clients.values()) {

@@ -1,6 +1,8 @@
 import {INPUT_TIMEOUT_MS} from 'core/protocol/constants';
 
 const STREAM_ID_LENGTH = 8;
+// The plugin answers once per simulator frame, so the first timeout allows for one frame and a round trip.
+const FIRST_RETRANSMIT_DELAY_MS = 35;
 const RETRANSMIT_INTERVAL_MS = 25;
 // Only the oldest inputs are sent again: the plugin cannot execute later ones before them.
 const RETRANSMIT_WINDOW_SIZE = 8;
@@ -33,8 +35,8 @@ export function createInputStream({scheduler, clock, sendText, getStamp, onTimeo
         sendText(entry.text);
     }
 
-    function scheduleRetransmission() {
-        retransmitTimer = scheduler.schedule(retransmitEntries, RETRANSMIT_INTERVAL_MS);
+    function scheduleRetransmission(delayMs) {
+        retransmitTimer = scheduler.schedule(retransmitEntries, delayMs);
     }
 
     function cancelRetransmission() {
@@ -43,11 +45,12 @@ export function createInputStream({scheduler, clock, sendText, getStamp, onTimeo
     }
 
     function retransmitEntries() {
-        if (clock.getTimeMs() - entries[0].pressedAtMs >= INPUT_TIMEOUT_MS) {
+        const remainingMs = entries[0].pressedAtMs + INPUT_TIMEOUT_MS - clock.getTimeMs();
+        if (remainingMs <= 0) {
             onTimeout();
             return;
         }
-        scheduleRetransmission();
+        scheduleRetransmission(Math.min(RETRANSMIT_INTERVAL_MS, remainingMs));
         entries.slice(0, RETRANSMIT_WINDOW_SIZE).forEach(sendEntry);
     }
 
@@ -57,7 +60,7 @@ export function createInputStream({scheduler, clock, sendText, getStamp, onTimeo
             entries.push(entry);
             sendEntry(entry);
             if (retransmitTimer === null && entries.length > 0) {
-                scheduleRetransmission();
+                scheduleRetransmission(FIRST_RETRANSMIT_DELAY_MS);
             }
         },
         sendWaitingInput: () => entries.filter(({text}) => text === null).forEach(sendEntry),

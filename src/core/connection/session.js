@@ -180,7 +180,7 @@ export function createSession({udp, scheduler, clock, endpoint, engine, subscrip
         inputQueue,
         /** Takes the description from a broadcast, for a plugin that does not answer `sub` with `hello`. */
         handleAnnouncement(description) {
-            if (!hasHello && state.generation === null) {
+            if (!hasHello && (state.generation === null || description.protocolVersion < PROTOCOL_VERSION)) {
                 handleAircraftKey(description.aircraftKey, false);
                 state.setDescription(description);
             }

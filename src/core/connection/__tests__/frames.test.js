@@ -148,6 +148,17 @@ describe('a plugin with only the version 1 fields', () => {
         expect(current.simulator).toMatchObject({name: null, aircraftKey: 'MD11'});
     });
 
+    test('takes keys after it has replaced a version 2 plugin at the same address', async () => {
+        const {plugin, startPlugin, advanceTime, tapKeys} = await connectVirtualCockpit();
+        plugin.close();
+        await advanceTime(11000);
+        const legacyPlugin = startPlugin({specFieldsOnly: true});
+        await advanceTime(2000);
+        tapKeys('A');
+        await advanceTime(ROUND_TRIP_MS);
+        expect(legacyPlugin.getExecutedKeyIds()).toEqual(['A']);
+    });
+
     test('keeps the aircraft of acf when the broadcast still names the previous one', async () => {
         const {current, advanceTime, deliverMessage} = await connectVirtualCockpit({specFieldsOnly: true});
         deliverMessage({t: 'acf', acf: 'MD11'});
