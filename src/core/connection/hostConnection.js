@@ -98,6 +98,11 @@ export function createHostConnection({udp, scheduler, target, discovery$, subscr
     function runAttempts(engine) {
         let attempt = null;
         return defer(() => {
+            if (attempt?.hasAnswered && isOtherInstallation(attempt.endpoint)) {
+                statusMachine.resetStatus('connecting');
+                state.clearFrames();
+                state.setDescription(null);
+            }
             const isEndpointReachable = attempt === null || (attempt.hasAnswered && attempt.hasSocketFailed);
             const endpoint = isEndpointReachable ? endpoint$.value : getNextEndpoint(attempt.endpoint);
             attempt = {endpoint, openedAtMs: clock.getTimeMs(), hasAnswered: false, hasSocketFailed: false};

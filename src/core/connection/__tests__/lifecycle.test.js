@@ -182,6 +182,15 @@ describe('addresses', () => {
         expect(current.frames.pilot.rows[0]).toContain('RTE LEGS');
     });
 
+    test("never pairs the other PC's description or screen with the new address", async () => {
+        const {link, current, startPlugin, advanceTime} = await connectVirtualCockpit({installationId: INSTALLATION_ID, name: 'OTHER-PC'});
+        let stateAtChange = null;
+        link.endpoint$.subscribe(() => (stateAtChange = {...current}));
+        startPlugin({address: OTHER_ADDRESS});
+        await advanceTime(500);
+        expect([stateAtChange.status, stateAtChange.simulator, stateAtChange.frames]).toEqual(['connecting', null, {}]);
+    });
+
     test('accepts a reinstalled plugin at the saved address', async () => {
         const {link, current, advanceTime} = await connectVirtualCockpit({installationId: 'previous-installation'});
         const statuses = recordChanges(link.status$);
