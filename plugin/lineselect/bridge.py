@@ -1,5 +1,7 @@
 """The work of one flight loop: detection, receiving, keys, frames and announcements."""
 
+from typing import TypeAlias
+
 from . import PLUGIN_VERSION
 from .aircraft.identifiers import POSITIONS
 from .aircraft.loaded_aircraft import LoadedAircraft
@@ -22,9 +24,11 @@ from .protocol.messages import (
 from .protocol.streams import INPUT_TIMEOUT_MS
 from .publisher import FramePublisher
 from .system import Interval, System
+from .validation import JsonObject
 
 HEARTBEAT_INTERVAL_MS = 1000
-KEEPALIVE = encode_message({"t": "keepalive"})
+Replies: TypeAlias = dict[tuple[Endpoint, str], JsonObject]
+"""The replies of one frame, by recipient and subject."""
 
 
 class Bridge:
@@ -48,7 +52,7 @@ class Bridge:
         self._transport = Transport(system, config, logger)
         self._announcer = Announcer(system, config, self._transport, logger)
         self._clients = ClientTable()
-        self._input_router = InputRouter(tracker)
+        self._input_router = InputRouter(tracker, self._clients)
         self._publishers = {position: FramePublisher(position, self._transport, logger) for position in POSITIONS}
         self._heartbeat_interval = Interval(HEARTBEAT_INTERVAL_MS)
         self._previous_frame_ms: int | None = None
@@ -103,11 +107,9 @@ class Bridge:
             publisher.set_aircraft(aircraft, self._tracker.generation)
         self._heartbeat_interval.expire()
         if change is AircraftChange.REPLACED:
-            self._send_to_subscribers(
-                encode_message({"t": "acf", "acf": aircraft.key, "generation": self._tracker.generation})
-            )
+            self._send_to_subscribers({"t": "acf", "acf": aircraft.key, "generation": self._tracker.generation})
             self._input_router.reset()
-        self._send_to_subscribers(self._encode_hello(aircraft, now_ms))
+        self._send_to_subscribers(self._create_hello(aircraft, now_ms))
 
     def _receive_messages(self, now_ms: int) -> None:
         if not self._transport.ensure_open(now_ms):
@@ -116,14 +118,14 @@ class Bridge:
         datagrams = self._transport.receive_datagrams()
         selected_datagrams = self._clients.select_datagrams(datagrams)
         self._dropped_datagram_count += len(datagrams) - len(selected_datagrams)
-        # One reply per frame answers all messages of the same kind, which bounds the replies to a flood.
-        replies: dict[tuple[Endpoint, str], bytes] = {}
+        # Repeated messages within one frame share a reply. For a stream, that is the latest ack.
+        replies: Replies = {}
         for datagram, endpoint in selected_datagrams:
             message = self._parse_datagram(datagram, endpoint)
             if message is not None:
                 self._handle_message(message, endpoint, replies, now_ms)
         for (endpoint, _), reply in replies.items():
-            self._transport.send(reply, endpoint)
+            self._transport.send(encode_message(reply), endpoint)
         if self._transport.is_drained:
             self._is_backlog_expired = False
 
@@ -141,26 +143,23 @@ class Bridge:
         self._dropped_datagram_count += 1
         self._logger.log_once(f"drop {category}", f"Dropped a datagram from {endpoint[0]}: {reason}.")
 
-    def _handle_message(
-        self, message: Message, endpoint: Endpoint, replies: dict[tuple[Endpoint, str], bytes], now_ms: int
-    ) -> None:
+    def _handle_message(self, message: Message, endpoint: Endpoint, replies: Replies, now_ms: int) -> None:
         client = self._clients.admit_client(endpoint, now_ms)
         if client is None:
             self._drop_datagram("clients", endpoint, f"{MAX_CLIENT_COUNT} devices are already connected")
         elif isinstance(message, Subscribe):
             expiry_ms = now_ms + SUBSCRIPTION_DURATION_MS
             client.subscriptions[message.position] = Subscription(message.protocol_version, expiry_ms)
-            reply_key = (endpoint, f"hello {message.position}")
-            if self._tracker.aircraft is not None and reply_key not in replies:
-                replies[reply_key] = self._encode_hello(self._tracker.aircraft, now_ms)
+            if self._tracker.aircraft is not None:
+                replies[endpoint, f"hello {message.position}"] = self._create_hello(self._tracker.aircraft, now_ms)
         elif isinstance(message, Ping):
             echo = {} if message.sent_at_ms is None else {"sentAtMs": message.sent_at_ms}
-            replies[endpoint, "pong"] = encode_message({"t": "pong", **echo})
+            replies[endpoint, f"pong {message.sent_at_ms}"] = {"t": "pong", **echo}
         elif message.stream_id is not None and message.seq is not None:
             accepted_seq = self._input_router.route_stream(message.stream_id, message.seq, message, client, now_ms)
             if accepted_seq > 0:
                 ack = {"t": "ack", "streamId": message.stream_id, "seq": accepted_seq}
-                replies[endpoint, f"ack {message.stream_id}"] = encode_message(ack)
+                replies[endpoint, f"ack {message.stream_id}"] = ack
         elif not self._is_backlog_expired:
             self._input_router.route_unacknowledged(message, client, now_ms)
 
@@ -177,28 +176,26 @@ class Bridge:
     def _send_heartbeat(self, now_ms: int) -> None:
         aircraft = self._tracker.aircraft
         if aircraft is not None and self._transport.ensure_open(now_ms) and self._heartbeat_interval.poll(now_ms):
-            self._send_to_subscribers(KEEPALIVE)
-            self._announcer.announce(self._encode_hello(aircraft, now_ms), now_ms)
+            self._send_to_subscribers({"t": "keepalive"})
+            self._announcer.announce(encode_message(self._create_hello(aircraft, now_ms)), now_ms)
 
-    def _send_to_subscribers(self, datagram: bytes) -> None:
+    def _send_to_subscribers(self, message: JsonObject) -> None:
         for client in self._clients.list_subscribers():
-            self._transport.send(datagram, client.endpoint)
+            self._transport.send(encode_message(message), client.endpoint)
 
-    def _encode_hello(self, aircraft: LoadedAircraft, now_ms: int) -> bytes:
-        return encode_message(
-            {
-                "t": "hello",
-                "name": self._config.name,
-                "sim": self._simulator_version,
-                "acf": aircraft.key,
-                "port": self._transport.port,
-                "protocolVersion": PROTOCOL_VERSION,
-                "pluginVersion": PLUGIN_VERSION,
-                "installationId": self._installation_id,
-                "generation": self._tracker.generation,
-                "pluginTimeMs": now_ms,
-                "usesDefaultFms": aircraft.profile.uses_default_fms,
-                "positions": list(aircraft.units),
-                "unavailableKeyIds": aircraft.unavailable_key_ids,
-            }
-        )
+    def _create_hello(self, aircraft: LoadedAircraft, now_ms: int) -> JsonObject:
+        return {
+            "t": "hello",
+            "name": self._config.name,
+            "sim": self._simulator_version,
+            "acf": aircraft.key,
+            "port": self._transport.port,
+            "protocolVersion": PROTOCOL_VERSION,
+            "pluginVersion": PLUGIN_VERSION,
+            "installationId": self._installation_id,
+            "generation": self._tracker.generation,
+            "pluginTimeMs": now_ms,
+            "usesDefaultFms": aircraft.profile.uses_default_fms,
+            "positions": list(aircraft.units),
+            "unavailableKeyIds": aircraft.unavailable_key_ids,
+        }

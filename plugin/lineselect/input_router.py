@@ -4,7 +4,7 @@ from .aircraft.identifiers import POSITIONS
 from .aircraft.keys import Key, KeyDispatcher
 from .aircraft.loaded_aircraft import Unit
 from .aircraft.tracker import AircraftTracker
-from .network.clients import Client
+from .network.clients import Client, ClientTable
 from .protocol.messages import Input
 from .protocol.streams import StreamTable, is_input_current
 
@@ -20,9 +20,9 @@ def list_keys(unit: Unit | None, message: Input) -> list[Key]:
 
 
 class InputRouter:
-    def __init__(self, tracker: AircraftTracker) -> None:
+    def __init__(self, tracker: AircraftTracker, clients: ClientTable) -> None:
         self._tracker = tracker
-        self._streams = StreamTable()
+        self._streams = StreamTable(clients.is_subscriber)
         self._dispatchers = {position: KeyDispatcher() for position in POSITIONS}
 
     def route_unacknowledged(self, message: Input, client: Client, now_ms: int) -> None:

@@ -25,8 +25,6 @@ class Plugin:
         self._tracker = AircraftTracker(xp, system, profiles, self._logger)
         self._bridge: Bridge | None = None
         self._menu: Handle | None = None
-        # XPPython3 may compare callbacks by identity, and each attribute access creates another bound method.
-        self._flight_loop_callback = self._run_flight_loop
 
     def start(self) -> None:
         self._logger.log(f"Version {PLUGIN_VERSION} started.")
@@ -57,12 +55,12 @@ class Plugin:
             # The number begins with the major version: 11550 is X-Plane 11.55.
             simulator_version=int(str(self._xp.getVersions()[0])[:2]),
         )
-        self._xp.registerFlightLoopCallback(self._flight_loop_callback, EVERY_FRAME, None)
+        self._xp.registerFlightLoopCallback(self._run_flight_loop, EVERY_FRAME, None)
 
     def disable(self) -> None:
         bridge, self._bridge = self._bridge, None
         if bridge is not None:
-            self._xp.unregisterFlightLoopCallback(self._flight_loop_callback, None)
+            self._xp.unregisterFlightLoopCallback(self._run_flight_loop, None)
             bridge.close()
 
     def handle_message(self, message: int, parameter: int) -> None:

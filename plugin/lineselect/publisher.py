@@ -20,7 +20,7 @@ class FramePublisher:
         self._transport = transport
         self._logger = logger
         # Each position polls in another phase of the interval, which spreads the work over the simulator's frames.
-        self._poll_offset_ms = POSITIONS.index(position) * POLL_INTERVAL_MS // len(POSITIONS)
+        self._poll_offset_ms = round(POSITIONS.index(position) * POLL_INTERVAL_MS / len(POSITIONS))
         self._poll_index: int | None = None
         self._fast_poll_end_ms = 0
         self._repeat_times_ms: list[int] = []

@@ -51,6 +51,7 @@ class FakeSocket:
 class FakeNetwork:
     def __init__(self) -> None:
         self.interfaces = [IPv4Interface("192.168.1.20/24")]
+        self.interface_error: OSError | None = None
         self.bind_error: OSError | None = None
         self.send_errors: dict[str, OSError] = {}
         self.socket_options: dict[tuple[int, int], int] = {}
@@ -59,6 +60,11 @@ class FakeNetwork:
 
     def create_socket(self) -> FakeSocket:
         return FakeSocket(self)
+
+    def list_interfaces(self) -> list[IPv4Interface]:
+        if self.interface_error is not None:
+            raise self.interface_error
+        return self.interfaces
 
     def deliver(self, item: Datagram | OSError) -> None:
         """Queues a datagram, or an error, for the plugin. A full buffer drops it, as the operating system does."""

@@ -177,7 +177,7 @@ class FakeXPlaneApi:
             self._flight_loops.append((callback, refCon))
 
     def unregisterFlightLoopCallback(self, callback: FlightLoopCallback, refCon: Any = None) -> None:
-        self._flight_loops = [loop for loop in self._flight_loops if loop[0] is not callback or loop[1] is not refCon]
+        self._flight_loops.remove((callback, refCon))
 
     def createMenu(self, name: str | None = None, *, handler: Callable[[Any, Any], None] | None = None) -> Menu:
         self.menus.append(Menu(name, handler))

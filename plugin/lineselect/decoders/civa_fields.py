@@ -2,7 +2,7 @@
 
 from ..screen import Row, encode_style
 from ..validation import JsonObject, check_fields
-from .common import CONTROL_CHARACTER_BLANKS, Section, Source, Values
+from .common import PLAIN_GLYPH_TABLE, Section, Source, Values
 
 FIELD_NAMES = ("left", "right", "waypoint")
 MAX_FIELD_LENGTH = 8
@@ -10,7 +10,7 @@ MAX_FIELD_LENGTH = 8
 
 def decode_field(values: Values) -> list[Row]:
     # Trailing spaces are unlit digits, which determine the alignment, so they are kept.
-    text = bytes(values[0]).rstrip(b"\0").decode("latin-1").translate(CONTROL_CHARACTER_BLANKS)
+    text = bytes(values[0]).rstrip(b"\0").decode("latin-1").translate(PLAIN_GLYPH_TABLE)
     return [Row(text, encode_style("amber") * len(text))]
 
 

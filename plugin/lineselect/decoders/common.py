@@ -1,7 +1,8 @@
 """Types and text handling that the decoders share."""
 
 from collections.abc import Callable
-from string import ascii_lowercase
+from functools import cache
+from string import ascii_uppercase
 from typing import NamedTuple, TypeAlias
 
 from ..screen import COLORS, COLUMN_COUNT, Row, encode_style
@@ -9,7 +10,7 @@ from ..validation import ProfileError, check_choice, expand_range
 
 MAX_ROW_COUNT = 16
 MAX_LINE_BYTE_COUNT = 4 * COLUMN_COUNT
-CONTROL_CHARACTER_BLANKS = dict.fromkeys([*range(0x20), *range(0x7F, 0xA0)], " ")
+CONTROL_CODES = frozenset([*range(0x20), *range(0x7F, 0xA0)])
 
 Values: TypeAlias = list[list[int]]
 """The content of each source of a section. The list of an unresolved source is empty."""
@@ -30,6 +31,7 @@ class Section(NamedTuple):
     decode: Callable[[Values], list[Row]]
 
 
+@cache
 def parse_style(description: str) -> str:
     """Returns the style digit of a description such as "small white" or "large green inverse"."""
     size, color, flag = [*description.split(), "", "", ""][:3]
@@ -40,16 +42,27 @@ def parse_style(description: str) -> str:
     return encode_style(color, size == "small", flag == "inverse")
 
 
-def create_glyph_table(glyphs: dict[str, str], is_uppercase: bool = False) -> dict[int, str]:
-    """Returns a `str.translate` table that applies `glyphs` and blanks the other control characters."""
+def create_glyph_table(glyphs: dict[str, str], is_uppercase: bool = False) -> list[str]:
+    """Returns a `str.translate` table that applies `glyphs` and blanks the other control characters.
+
+    A list is several times faster than a dict, in which every unchanged character is a failed lookup.
+    """
+    table = [" " if code in CONTROL_CODES else chr(code) for code in range(256)]
+    if is_uppercase:
+        table[ord("a") : ord("z") + 1] = ascii_uppercase
     for character, glyph in glyphs.items():
-        if len(character) != 1 or len(glyph) != 1:
-            raise ProfileError(f"display.glyphs must map one character to one, not {character!r} to {glyph!r}")
-    uppercase_table = {ord(letter): letter.upper() for letter in ascii_lowercase} if is_uppercase else {}
-    return CONTROL_CHARACTER_BLANKS | uppercase_table | {ord(character): glyph for character, glyph in glyphs.items()}
+        if len(character) != 1 or ord(character) >= len(table) or len(glyph) != 1:
+            raise ProfileError(
+                f"display.glyphs must map a Latin-1 character to one glyph, not {character!r} to {glyph!r}"
+            )
+        table[ord(character)] = glyph
+    return table
 
 
-def decode_line(values: list[int], glyph_table: dict[int, str]) -> str:
+PLAIN_GLYPH_TABLE = create_glyph_table({})
+
+
+def decode_line(values: list[int], glyph_table: list[str]) -> str:
     """Decodes NUL-terminated UTF-8 to exactly COLUMN_COUNT characters."""
     text = bytes(values).partition(b"\0")[0].decode("utf-8", "replace")
     return text[:COLUMN_COUNT].translate(glyph_table).ljust(COLUMN_COUNT)

@@ -1,7 +1,9 @@
 """One string dataref per row and style, drawn over each other: the Zibo 737, ToLiss and the Sparky 747."""
 
+import re
 from collections import defaultdict
 from functools import partial
+from itertools import compress
 from typing import NamedTuple
 
 from ..screen import COLUMN_COUNT, INVERSE_DIGITS, Row, create_row, encode_style
@@ -9,6 +11,9 @@ from ..validation import JsonObject, ProfileError, check_fields
 from .common import Section, Source, Values, assign_rows, create_glyph_table, parse_style
 
 BLANK_STYLE = encode_style("white")
+COLUMNS = tuple(range(COLUMN_COUNT))
+OPACITY_TABLE = bytes(code not in b" \0" for code in range(256))
+WORD_GAP_PATTERN = re.compile(r"(?<=[^ \0]) (?=[^ \0])")
 # The last two cells of the last row for each value of the `scrollIndicator` dataref.
 SCROLL_ARROWS = {1: "↑↓", 2: "↑ ", 3: " ↓"}
 
@@ -28,26 +33,27 @@ def parse_layer(name: str, description: str, symbols: dict[str, list[str]]) -> L
     return Layer(Source(name), parse_style(f"{size} white"), cells)
 
 
-def decode_row(layers: list[Layer], glyph_table: dict[int, str], values: Values) -> list[Row]:
+def decode_row(layers: list[Layer], glyph_table: list[str], values: Values) -> list[Row]:
     """Later layers cover earlier ones. An element of `values` beyond `layers` is the scroll indicator."""
     characters = [" "] * COLUMN_COUNT
     styles = [BLANK_STYLE] * COLUMN_COUNT
     for (_, style, symbol_cells), layer_values in zip(layers, values, strict=False):
-        content = bytes(layer_values).rstrip(b" \0")
+        content = bytearray(layer_values).rstrip(b" \0")
         if not content:
             continue
-        text = content.decode("utf-8", "replace")[:COLUMN_COUNT].replace("\0", " ")
-        for column, character in enumerate(text):
-            if character != " ":
-                characters[column] = character
-                styles[column] = style
-                if character in symbol_cells:
-                    characters[column], styles[column] = symbol_cells[character]
+        text = content.decode("utf-8", "replace")
+        # Most cells of a layer are transparent, and `compress` skips them without a Python loop.
+        one_byte_cells = content if content.isascii() else text.encode("ascii", "replace")
+        for column in compress(COLUMNS, one_byte_cells.translate(OPACITY_TABLE)):
+            character = characters[column] = text[column]
+            styles[column] = style
+            if character in symbol_cells:
+                characters[column], styles[column] = symbol_cells[character]
         if style in INVERSE_DIGITS:
             # A single space between inverse words belongs to the same bar, unless another layer fills it.
-            for column in range(len(text) - len(text.lstrip(" ")), len(text.rstrip(" "))):
-                if characters[column] == " " and "  " not in text[column - 1 : column + 2]:
-                    styles[column] = style
+            for gap in WORD_GAP_PATTERN.finditer(text, 0, COLUMN_COUNT):
+                if characters[gap.start()] == " ":
+                    styles[gap.start()] = style
     if len(values) > len(layers) and values[-1]:
         for column, arrow in enumerate(SCROLL_ARROWS.get(values[-1][0], ""), start=COLUMN_COUNT - 2):
             if arrow != " ":

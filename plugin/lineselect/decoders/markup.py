@@ -54,12 +54,10 @@ class MarkupDecoder:
             raise ProfileError(f"display.columnCount must be from 1 to {COLUMN_COUNT}, not {self._column_count}")
         glyphs: dict[str, str] = options.get("glyphs", {})
         self._ligatures = {sequence: glyph for sequence, glyph in glyphs.items() if len(sequence) > 1}
-        self._glyph_table: dict[int, str | None] = {}
-        if options.get("dropsHighBytes"):
-            self._glyph_table.update(dict.fromkeys(range(0x80, 0x100)))
         single_glyphs = {character: glyph for character, glyph in glyphs.items() if character not in self._ligatures}
-        for code, glyph in create_glyph_table(single_glyphs, options.get("isUppercase", False)).items():
-            self._glyph_table.setdefault(code, glyph)
+        self._glyph_table = create_glyph_table(single_glyphs, options.get("isUppercase", False))
+        if options.get("dropsHighBytes"):
+            self._glyph_table[0x80:] = [""] * 0x80
         self._actions = {
             token: STYLE_ACTIONS[check_choice(action, STYLE_ACTIONS, f"display.tokens[{token!r}]")]
             for token, action in options.get("tokens", {}).items()

@@ -2,7 +2,7 @@
 
 from ..screen import COLUMN_COUNT, Row, create_row, encode_style
 from ..validation import JsonObject, check_fields
-from .common import CONTROL_CHARACTER_BLANKS, Section, Source, Values, decode_line, pair_names
+from .common import PLAIN_GLYPH_TABLE, Section, Source, Values, decode_line, pair_names
 
 LARGE_BIT = 0x80
 INVERSE_BIT = 0x40
@@ -27,7 +27,7 @@ def build_sections(options: JsonObject) -> list[Section]:
 
     def decode_row(text_values: list[int], style_values: list[int]) -> Row:
         codes = bytes([code & style_mask for code in style_values]).ljust(COLUMN_COUNT, bytes([LARGE_BIT]))
-        text = decode_line(text_values, CONTROL_CHARACTER_BLANKS)
+        text = decode_line(text_values, PLAIN_GLYPH_TABLE)
         return create_row(text, codes.translate(STYLE_TABLE).decode(), codes.translate(EFFECT_TABLE).decode())
 
     def decode_section(values: Values) -> list[Row]:

@@ -61,6 +61,9 @@ class ClientTable:
             if now_ms >= client.expiry_ms:
                 del self._clients[client.endpoint]
 
+    def is_subscriber(self, endpoint: Endpoint) -> bool:
+        return endpoint in self._clients and bool(self._clients[endpoint].subscriptions)
+
     def list_subscribers(self) -> list[Client]:
         return [client for client in self._clients.values() if client.subscriptions]
 

@@ -1,0 +1,159 @@
+import pytest
+
+from fake_xplane.avionics import compose_row
+
+
+def count_screen_reads(simulation, name_part="radios/indicators"):
+    return sum(dataref.read_count for name, dataref in simulation.xp.datarefs.items() if name_part in name)
+
+
+def show_title(simulation, title, position="pilot"):
+    simulation.host.aircraft.units[position].show_rows([compose_row(title)])
+
+
+def test_answers_a_subscription_with_hello_and_the_current_frame(client):
+    assert [message["t"] for message in client.list_messages()] == ["hello", "cdu"]
+    assert client.get_last("cdu")["rows"][:3] == [
+        " ACT RTE 1 LEGS      1/2",
+        " 164°     7NM",
+        "SUMMA          250/10000",
+    ]
+
+
+def test_late_client_gets_a_static_page_at_once(simulation, client):
+    simulation.run_for(3000)
+    assert simulation.connect_client().get_last("cdu") == client.get_last("cdu")
+
+
+def test_answers_a_renewal_with_the_same_frame(simulation, client):
+    simulation.run_for(500)
+    simulation.network.sent.clear()
+    client.subscribe()
+    simulation.run_frames()
+    assert [message["t"] for message in client.list_messages()] == ["hello", "cdu"]
+    assert client.get_last("cdu")["seq"] == 1
+
+
+def test_typical_frame_is_one_datagram_of_at_most_860_bytes(simulation, client):
+    (datagram,) = (datagram for datagram, _ in simulation.network.sent if datagram.startswith(b'{"t":"cdu"'))
+    assert len(datagram) <= 860
+
+
+def test_repeats_a_changed_frame_twice_in_version_2_only(simulation, client):
+    legacy_client = simulation.connect_client(protocol_version=1)
+    simulation.run_for(300)
+    simulation.network.sent.clear()
+    show_title(simulation, "CHANGED")
+    simulation.run_for(600)
+    assert [frame["seq"] for frame in client.list_messages("cdu")] == [2, 2, 2]
+    assert [frame["part"] for frame in legacy_client.list_messages("cdu")] == list(range(1, 15))
+
+
+def test_a_lamp_alone_changes_the_frame(simulation, client):
+    simulation.host.aircraft.units["pilot"].set_lamp("exec", 1)
+    simulation.run_for(50)
+    assert (client.get_last("cdu")["seq"], client.get_last("cdu")["ann"]) == (2, {"exec": True})
+
+
+def test_client_can_change_its_engine(simulation, client):
+    client.subscribe(protocol_version=1)
+    simulation.run_frames()
+    assert "lines" in client.get_last("cdu")
+
+
+def test_sends_a_keepalive_each_second(simulation, client):
+    simulation.run_for(3100)
+    assert client.list_messages("keepalive") == [{"t": "keepalive"}] * 3
+
+
+def test_echoes_each_ping(simulation, client):
+    client.send(t="ping", sentAtMs=12.5)
+    client.send(t="ping", sentAtMs=13)
+    simulation.run_frames()
+    assert client.list_messages("pong") == [{"t": "pong", "sentAtMs": 12.5}, {"t": "pong", "sentAtMs": 13}]
+
+
+def test_reads_no_screen_dataref_without_a_subscriber(simulation):
+    simulation.create_client().send(t="key", pos="pilot", k="A")
+    simulation.run_for(3000)
+    assert count_screen_reads(simulation) == 0
+
+
+def test_reads_only_the_subscribed_position(simulation, client):
+    simulation.run_for(500)
+    assert count_screen_reads(simulation, "fms_cdu2") == 0
+
+
+def test_subscription_ends_after_5_s(simulation, client):
+    simulation.run_for(5050)
+    read_count, message_count = count_screen_reads(simulation), len(client.list_messages())
+    show_title(simulation, "CHANGED")
+    simulation.run_for(2000)
+    assert (count_screen_reads(simulation), len(client.list_messages())) == (read_count, message_count)
+
+
+@pytest.mark.parametrize(("key_ids", "expected_read_count"), [("", 5), ("A", 15)])
+def test_polls_at_20_hz_and_on_every_frame_after_a_key(simulation, client, key_ids, expected_read_count):
+    dataref = simulation.xp.datarefs["sim/cockpit2/radios/indicators/fms_cdu1_text_line0"]
+    dataref.read_count = 0
+    client.press_keys(key_ids)
+    simulation.run_for(250)
+    assert dataref.read_count == expected_read_count
+
+
+def test_staggers_the_polls_of_three_units(start_simulation):
+    simulation = start_simulation("A333")
+    for position in ("pilot", "copilot", "engineer"):
+        simulation.connect_client(position)
+    simulation.run_frames(3)
+    for _ in range(12):
+        previous_count = count_screen_reads(simulation, "text_line0")
+        simulation.run_frames()
+        assert count_screen_reads(simulation, "text_line0") - previous_count == 1
+
+
+def test_changed_frame_leaves_one_simulator_frame_after_the_key(simulation, client):
+    client.press_keys("K")
+    simulation.run_frames(2)
+    assert client.get_scratchpad() == "K"
+
+
+def test_missing_position_is_unsupported(simulation):
+    frame = simulation.connect_client("engineer").get_last("cdu")
+    assert frame["status"] == "unsupported"
+    assert "rows" not in frame
+
+
+def test_two_devices_have_separate_subscriptions_and_key_sequences(simulation, client):
+    copilot_client = simulation.connect_client("copilot")
+    client.press_keys("AB")
+    copilot_client.press_keys("XY", pos="copilot")
+    simulation.run_for(100)
+    assert (client.get_scratchpad(), copilot_client.get_scratchpad()) == ("AB", "XY")
+    assert {frame["pos"] for frame in client.list_messages("cdu")} == {"pilot"}
+
+
+def test_serves_16_clients_and_another_when_one_has_left(simulation):
+    clients = [simulation.connect_client() for _ in range(17)]
+    assert [bool(client.list_messages()) for client in clients] == [True] * 16 + [False]
+    simulation.run_for(5000)
+    assert simulation.connect_client().list_messages("cdu") != []
+
+
+def test_senders_without_a_subscription_do_not_lock_out_a_subscriber(simulation):
+    for _ in range(20):
+        simulation.create_client().send(t="ping", sentAtMs=1)
+    assert simulation.connect_client().list_messages("cdu") != []
+
+
+@pytest.mark.parametrize(
+    ("address", "allows_public", "is_served"),
+    [("127.0.0.1", "no", True), ("172.16.0.9", "no", True), ("169.254.3.4", "no", True)]
+    + [("8.8.8.8", "no", False), ("100.64.0.2", "no", False), ("100.64.0.2", "yes", True)],
+)
+def test_accepts_only_local_sources_unless_configured(start_simulation, address, allows_public, is_served):
+    simulation = start_simulation(config={"allow_public_addresses": allows_public})
+    client = simulation.create_client(address)
+    client.subscribe()
+    simulation.run_frames()
+    assert bool(client.list_messages()) is is_served
