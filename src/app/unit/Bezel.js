@@ -16,7 +16,7 @@ const SWIPE_DISTANCE = 48;
 const SWIPE_PROJECTION_S = 0.1;
 const SCREW_SIZE = 12;
 const SCREW_ANGLES = [35, 160];
-const PAGE_DOT_SIZE = 4.5;
+const PAGE_DOT_SIZE = 5;
 const INACTIVE_DOT_OPACITY = 0.35;
 
 function Screw({center, angle, scale}) {
@@ -28,7 +28,7 @@ function Screw({center, angle, scale}) {
 
 function PageDots({pageIndex, pageCount, scale}) {
     const {unit} = useTheme();
-    const size = PAGE_DOT_SIZE * scale;
+    const size = Math.round(PAGE_DOT_SIZE * scale);
     const dotStyle = {width: size, height: size, borderRadius: size, marginLeft: 0.8 * size, backgroundColor: unit.legend};
     return (
         <View testID="page-dots" style={[unitStyles.row, {marginLeft: 0.6 * size}]}>

@@ -7,7 +7,7 @@ const PADDING = 4;
 const CAP_INSET = 3.5;
 const FUNCTION_CAP_SIDE_INSET = 4.5;
 /** Bounds of a letter cap's width divided by its height. */
-const MIN_SQUARE_ASPECT = 0.68;
+const MIN_SQUARE_ASPECT = 0.54;
 const MAX_SQUARE_ASPECT = 1.12;
 /** Legends grow with the keypad's area beyond this one, so the tall keys of a tablet do not look empty. */
 const LEGEND_REFERENCE_AREA = 390 * 400;

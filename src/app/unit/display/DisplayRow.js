@@ -1,72 +1,73 @@
-import {Fragment, memo, useEffect, useState} from 'react';
+import {memo} from 'react';
 import {Text, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {normalizeRow, splitIntoRuns} from 'core/layouts/displayRuns';
+import {createShapePath, getStrokeWidth} from 'core/layouts/shapePaths';
+import {unitStyles} from '../unitStyles';
 
-const FLASH_PHASE_MS = 500;
-const HEXAGON_PATH = 'M6 1L10.8 3.9V10.1L6 13L1.2 10.1V3.9Z';
+const DEFAULT_STYLE_DIGIT = '0';
 
-function getFlashPhase() {
-    return Math.floor(Date.now() / FLASH_PHASE_MS);
+/** `styleName` is `inverseBar` or `underline`. */
+function renderBars(bars, styleName, gridStyles, rowStyle) {
+    const {cellWidth} = gridStyles.grid;
+    return bars.map(({column, cellCount, styleDigit}, index) => (
+        <View
+            key={index}
+            testID={styleName}
+            style={[gridStyles.getCellStyles(styleDigit)[styleName], rowStyle, {left: column * cellWidth, width: cellCount * cellWidth}]}
+        />
+    ));
 }
 
-/** Shows `children` in every other phase. The phase comes from the clock, so all cells flash together. */
-function Flashing({children}) {
-    const [phase, setPhase] = useState(getFlashPhase);
-    useEffect(() => {
-        const timer = setTimeout(() => setPhase(Math.max(getFlashPhase(), phase + 1)), FLASH_PHASE_MS - (Date.now() % FLASH_PHASE_MS));
-        return () => clearTimeout(timer);
-    }, [phase]);
-    return phase % 2 === 0 ? children : null;
-}
-
-function renderGlyphs(run, key, cellStyles, columnStyle) {
-    if (run.shape === 'box') {
-        return <View key={key} testID="glyph-box" style={[cellStyles.box, columnStyle]} />;
-    }
-    if (run.shape === 'hexagon') {
-        return (
-            <View key={key} testID="glyph-hexagon" style={[cellStyles.hexagon, columnStyle]}>
-                <Svg width="100%" height="100%" viewBox="0 0 12 14">
-                    <Path d={HEXAGON_PATH} fill="none" stroke={cellStyles.glyphColor} strokeWidth={1.5} strokeLinejoin="round" />
-                </Svg>
-            </View>
-        );
-    }
+/** All shapes of a row are one drawing, with one path per style. */
+function renderShapes(shapes, {grid, getCellStyles}, rowStyle) {
+    const styleDigits = [...new Set(shapes.map((shape) => shape.styleDigit))];
     return (
-        <Text key={key} allowFontScaling={false} style={[cellStyles.text, columnStyle]}>
-            {run.text}
-        </Text>
-    );
-}
-
-/** Runs are keyed by their index, so a new page reuses the views of the previous one. */
-function renderRun(run, index, gridStyles) {
-    const cellStyles = gridStyles.getCellStyles(run.styleDigit);
-    const columnStyle = gridStyles.columns[run.column];
-    const glyphs = renderGlyphs(run, index, cellStyles, columnStyle);
-    if (!cellStyles.isInverse && !run.isUnderlined && !run.isFlashing) {
-        return glyphs;
-    }
-
-    const Wrapper = run.isFlashing ? Flashing : Fragment;
-    const widthStyle = {width: run.text.length * gridStyles.cellWidth};
-    return (
-        <Wrapper key={index}>
-            {cellStyles.isInverse && <View testID="inverse-bar" style={[cellStyles.inverseBar, columnStyle, widthStyle]} />}
-            {run.isUnderlined && <View testID="underline" style={[cellStyles.underline, columnStyle, widthStyle]} />}
-            {glyphs}
-        </Wrapper>
-    );
-}
-
-/** One row of the grid, from the strings of a frame. A screen reader reads it as one element and skips it while it is blank. */
-export const DisplayRow = memo(function DisplayRowView({row, styles, effects, gridStyles}) {
-    const text = normalizeRow(row, gridStyles.columnCount);
-    const label = text.trim();
-    return (
-        <View accessible={label !== ''} aria-label={label} collapsable={false} style={gridStyles.row}>
-            {splitIntoRuns(text, styles, effects).map((run, index) => renderRun(run, index, gridStyles))}
+        <View style={[unitStyles.overlay, rowStyle]}>
+            <Svg width={grid.width} height={grid.rowHeight}>
+                {styleDigits.map((styleDigit, index) => {
+                    const {glyphColor, fontSize} = getCellStyles(styleDigit);
+                    const paths = shapes.filter((shape) => shape.styleDigit === styleDigit).map((shape) => createShapePath(shape, grid, fontSize));
+                    return <Path key={index} testID="shapes" d={paths.join('')} fill="none" stroke={glyphColor} strokeWidth={getStrokeWidth(fontSize)} />;
+                })}
+            </Svg>
         </View>
+    );
+}
+
+/** A run in the line's own style needs no element. */
+function renderRuns(runs, lineStyleDigit, {getCellStyles}) {
+    return runs.map(({text, styleDigit}, index) =>
+        styleDigit === lineStyleDigit ? (
+            text
+        ) : (
+            <Text key={index} allowFontScaling={false} style={getCellStyles(styleDigit).glyphs}>
+                {text}
+            </Text>
+        ),
+    );
+}
+
+/**
+ * One row of the grid, from the strings of a frame. Its text is a single native view, whatever its styles, which every page reuses.
+ * A screen reader reads it as one element and skips it while it is blank.
+ */
+export const DisplayRow = memo(function DisplayRowView({index, row, styles, effects, hidesFlashingCells, gridStyles}) {
+    const text = normalizeRow(row, gridStyles.grid.columnCount);
+    const label = text.trim();
+    const {runs, inverseBars, underlines, shapes} = splitIntoRuns({row: text, styles, effects, hidesFlashingCells});
+    const rowStyle = gridStyles.rows[index];
+    // The largest font in a line decides its baseline.
+    const lineStyleDigit = (runs.find((run) => gridStyles.getCellStyles(run.styleDigit).isLarge) ?? runs[0])?.styleDigit ?? DEFAULT_STYLE_DIGIT;
+    const lineStyles = gridStyles.getCellStyles(lineStyleDigit);
+    return (
+        <>
+            {renderBars(inverseBars, 'inverseBar', gridStyles, rowStyle)}
+            {renderBars(underlines, 'underline', gridStyles, rowStyle)}
+            {shapes.length > 0 && renderShapes(shapes, gridStyles, rowStyle)}
+            <Text accessible={label !== ''} aria-label={label} allowFontScaling={false} style={[lineStyles.line, lineStyles.glyphs, rowStyle]}>
+                {renderRuns(runs, lineStyleDigit, gridStyles)}
+            </Text>
+        </>
     );
 });
