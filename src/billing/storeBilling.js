@@ -10,8 +10,12 @@ function throwServiceError(error) {
     throw new ServiceError(error.code === 'unreachable' ? 'unreachable' : 'failed', error.message);
 }
 
+function queryStoreProducts() {
+    return NativeBilling.getProducts(Object.values(PRODUCT_IDS)).catch(throwServiceError);
+}
+
 async function getProducts() {
-    const storeProducts = await NativeBilling.getProducts(Object.values(PRODUCT_IDS)).catch(throwServiceError);
+    const storeProducts = await queryStoreProducts();
     const products = PAID_TIERS.flatMap((tier) => storeProducts.filter(({productId}) => productId === PRODUCT_IDS[tier]).map(({price}) => ({tier, price})));
     if (products.length === 0) {
         throw new ServiceError('unreachable', 'The store returned none of the products.');
@@ -26,13 +30,15 @@ async function buy(tier) {
     return NativeBilling.purchaseProduct(PRODUCT_IDS[tier]).catch(throwServiceError);
 }
 
+/** Offline, both stores list purchases from their cache without an error, so a product query tests whether the store is reachable. */
 async function currentTier() {
     const ownedProductIds = await NativeBilling.getOwnedProductIds().catch(throwServiceError);
     const highestTier = PAID_TIERS.filter((tier) => ownedProductIds.includes(PRODUCT_IDS[tier])).pop();
     if (highestTier) {
+        // An empty result is accepted, because a purchase remains valid after its product is withdrawn from sale.
+        await queryStoreProducts();
         return highestTier;
     }
-    // Offline, both stores can answer from an empty cache without an error. "Nothing owned" counts only if the store also lists its products.
     await getProducts();
     return 'free';
 }

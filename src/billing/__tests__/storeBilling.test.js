@@ -64,10 +64,16 @@ test('rejects instead of answering free when the store lists no product', async 
     await expect(billing.currentTier()).rejects.toMatchObject({code: 'unreachable'});
 });
 
-test('answers a verified tier without asking for the products', async () => {
+test("rejects instead of confirming a tier from the store's cache when the store is unreachable", async () => {
     NativeBilling.getOwnedProductIds.mockResolvedValue([PLUS_ID]);
-    await billing.currentTier();
-    expect(NativeBilling.getProducts).not.toHaveBeenCalled();
+    NativeBilling.getProducts.mockRejectedValue({code: 'unreachable', message: 'Offline'});
+    await expect(billing.currentTier()).rejects.toMatchObject({code: 'unreachable'});
+});
+
+test('confirms an owned tier after the products are withdrawn from sale', async () => {
+    NativeBilling.getOwnedProductIds.mockResolvedValue([PLUS_ID]);
+    NativeBilling.getProducts.mockResolvedValue([]);
+    expect(await billing.currentTier()).toBe('plus');
 });
 
 test('restores the tier that is owned after the synchronization', async () => {
