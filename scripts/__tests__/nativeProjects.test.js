@@ -68,10 +68,19 @@ describe('iOS project', () => {
     test('starts the component that index.js registers', () => {
         expect(readText('ios/LineSelect/SceneDelegate.swift')).toContain(`withModuleName: "${appName}"`);
     });
+});
 
-    test('saves to Photos without reading the asset back', () => {
-        expect(readText('node_modules/@react-native-camera-roll/camera-roll/ios/RNCCameraRoll.mm')).not.toContain('createdAsset');
+test.each(listFiles('patches', /\.patch$/))('%s is applied to the installed package', (patchPath) => {
+    const fileDiffs = readText(patchPath)
+        .split(/^\+\+\+ b\//m)
+        .slice(1);
+    const missingLines = fileDiffs.flatMap((fileDiff) => {
+        const [filePath, ...lines] = fileDiff.split('\n');
+        const source = readText(filePath);
+        return lines.filter((line) => line.startsWith('+') && !source.includes(line.slice(1)));
     });
+    expect(fileDiffs).not.toEqual([]);
+    expect(missingLines).toEqual([]);
 });
 
 describe('Android project', () => {

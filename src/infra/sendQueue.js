@@ -2,7 +2,7 @@ export const SEND_TIMEOUT_MS = 1000;
 export const MAX_QUEUED_DATAGRAM_COUNT = 256;
 
 /**
- * Passes datagrams to `sendDatagram(datagram, onSent)` one at a time, because Android's thread pool can reorder concurrent sends.
+ * Passes datagrams to `sendDatagram(datagram, onSent)` one at a time, which keeps them in order and bounds the native backlog.
  * A full queue drops its oldest datagram. `onTimeout` reports a send that never completed, after which nothing more is sent.
  */
 export function createSendQueue({scheduler, sendDatagram, onTimeout}) {
