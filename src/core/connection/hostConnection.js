@@ -115,6 +115,7 @@ export function createHostConnection({udp, scheduler, target, discovery$, subscr
         endpoint$,
         description$: state.description$,
         frames$: state.frames$,
+        dropFrames: state.dropFrames,
         /** Returns null while there is no socket. */
         getInputQueue: () => inputQueue,
         isSameHost: (other) => (other.installationId && installationId ? other.installationId === installationId : isSameEndpoint(other, endpoint$.value)),

@@ -122,6 +122,9 @@ export function createSimulatorLink({udp, network, isForeground$, scheduler}) {
         setSubscriptions(subscriptions) {
             const nextSubscriptions = subscriptions.length > 0 ? subscriptions : DEFAULT_SUBSCRIPTIONS;
             if (!isJsonEqual(nextSubscriptions, subscriptions$.value)) {
+                // A frame kept from an earlier subscription may be minutes old, and would pass for the current screen.
+                const currentPositions = subscriptions$.value.map(({position}) => position);
+                host$.value?.dropFrames(nextSubscriptions.map(({position}) => position).filter((position) => !currentPositions.includes(position)));
                 subscriptions$.next(nextSubscriptions);
             }
         },

@@ -38,6 +38,12 @@ export function createSimulatorState() {
                 frames$.next({...frames$.value, [frame.position]: {...frame, lamps}});
             }
         },
+        dropFrames(positions) {
+            const keptEntries = Object.entries(frames$.value).filter(([position]) => !positions.includes(position));
+            if (keptEntries.length < Object.keys(frames$.value).length) {
+                frames$.next(Object.fromEntries(keptEntries));
+            }
+        },
         clearFrames: () => frames$.next(NO_FRAMES),
     };
 }
