@@ -1,6 +1,9 @@
-import {exhaustMap, Subject} from 'rxjs';
+import {exhaustMap, Subject, timer} from 'rxjs';
 import {createStore} from 'zustand';
 import {recordScreen} from 'core/media/recording';
+
+// On Android the share call returns before the receiving app has read the file.
+const SHARED_FILE_LIFETIME_MS = 10 * 60 * 1000;
 
 /**
  * Takes screenshots and recordings. Each result waits in `pendingItems`, oldest first, until `takePendingItem` hands
@@ -16,6 +19,15 @@ export function createMediaStore({services, preferencesStore, toastStore}, lifet
     function addItem(fields) {
         const item = {createdAt: new Date(scheduler.now()).toISOString(), durationS: null, ...fields};
         store.setState(({pendingItems}) => ({pendingItems: [...pendingItems, item]}));
+    }
+
+    function deleteFile(item) {
+        if (item.kind === 'image') {
+            screenshots.deleteScreenshot(item.uri);
+        } else {
+            // A file that cannot be deleted now is removed at the next launch.
+            screenRecorder.deleteRecording(item).catch(() => {});
+        }
     }
 
     const store = createStore((set, get) => ({
@@ -59,12 +71,11 @@ export function createMediaStore({services, preferencesStore, toastStore}, lifet
             return item;
         },
 
-        deleteItem(item) {
-            if (item.kind === 'image') {
-                screenshots.deleteScreenshot(item.uri);
+        deleteItem(item, {wasShareOpened}) {
+            if (wasShareOpened) {
+                lifetime.add(timer(SHARED_FILE_LIFETIME_MS, scheduler).subscribe(() => deleteFile(item)));
             } else {
-                // A file that cannot be deleted now is removed at the next launch.
-                screenRecorder.deleteRecording(item).catch(() => {});
+                deleteFile(item);
             }
         },
     }));

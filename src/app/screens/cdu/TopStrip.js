@@ -18,8 +18,8 @@ function PositionSwitch({positions, isAbbreviated}) {
     const selectedPosition = useCockpit((cockpit) => cockpit.selectedPosition);
     const options = positions.map((position) => ({
         value: position,
-        label: t(`cdu.${isAbbreviated ? 'positionAbbreviations' : 'positions'}.${position}`),
-        spokenLabel: t(`cdu.positions.${position}`),
+        label: t(isAbbreviated ? `cdu.positionAbbreviations.${position}` : `unit.positions.${position}`),
+        spokenLabel: t(`unit.positions.${position}`),
         testID: `position-${position}`,
     }));
 

@@ -36,7 +36,7 @@ function useMenuItems(navigation, position) {
         positions.length > 1 && {
             name: 'switchPosition',
             icon: 'swap-horizontal',
-            value: t(`cdu.positions.${nextPosition}`),
+            value: t(`unit.positions.${nextPosition}`),
             onPress: closeAndRun(() => setLastPosition(nextPosition)),
         },
         {

@@ -1,12 +1,12 @@
-import {useEffect, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {timer} from 'rxjs';
 import {DEFAULT_PLUGIN_PORT} from 'core/protocol/constants';
 import {Icon, ListCard, ListRow, Page, Section, Text} from 'app/components';
+import {useHasElapsed} from 'app/hooks/useHasElapsed';
 import {useIsKeyboardVisible} from 'app/hooks/useIsKeyboardVisible';
 import {useWindowClass} from 'app/hooks/useWindowClass';
-import {useAppModel, useConnection, usePreferences} from 'app/stores/hooks';
+import {useConnection, usePreferences} from 'app/stores/hooks';
 import {spacing, useTheme} from 'app/theme';
 import {DiscoveredHostRow} from './DiscoveredHostRow';
 import {ManualAddressForm} from './ManualAddressForm';
@@ -14,20 +14,9 @@ import {NetworkProblemCard, selectNetworkProblem} from './NetworkProblemCard';
 import {Radar} from './Radar';
 
 const HELP_DELAY_MS = 10000;
+const SHORT_RADAR_SIZE = 104;
+const RADAR_SIZE_BY_PHASE = {searching: 216, nothingFound: 144};
 const ICON_BY_HELP_TOPIC = {wifi: 'wifi', plugin: 'puzzle-outline', firewall: 'shield-outline'};
-
-function useIsHelpDue(isNothingFound) {
-    const {scheduler} = useAppModel().services;
-    const [hasTimedOut, setHasTimedOut] = useState(false);
-
-    useEffect(() => {
-        setHasTimedOut(false);
-        const subscription = isNothingFound ? timer(HELP_DELAY_MS, scheduler).subscribe(() => setHasTimedOut(true)) : null;
-        return () => subscription?.unsubscribe();
-    }, [isNothingFound, scheduler]);
-
-    return isNothingFound && hasTimedOut;
-}
 
 function SearchHeader({hostCount, isHelpDue}) {
     const {t} = useTranslation();
@@ -36,7 +25,7 @@ function SearchHeader({hostCount, isHelpDue}) {
 
     return (
         <View style={[styles.header, isPhoneLandscape && styles.landscapeHeader]}>
-            <Radar size={isShort ? 104 : isHelpDue ? 144 : 216} dotCount={hostCount} />
+            <Radar size={isShort ? SHORT_RADAR_SIZE : RADAR_SIZE_BY_PHASE[phase]} dotCount={hostCount} />
             <View style={styles.headerTexts}>
                 <Text role="heading" variant="title" style={!isPhoneLandscape && styles.centred}>
                     {t(`discovery.${phase}.title`)}
@@ -74,7 +63,7 @@ export function DiscoveryScreen({onConnect}) {
     const hosts = useConnection(({discovery}) => discovery.hosts);
     const connectHost = useConnection((connection) => connection.connectHost);
     const isSearching = useConnection(selectNetworkProblem) === null;
-    const isHelpDue = useIsHelpDue(isSearching && hosts.length === 0);
+    const isHelpDue = useHasElapsed(HELP_DELAY_MS, isSearching && hosts.length === 0);
 
     // The form is last on the page, so scrolling to the end keeps its errors and its button above the keyboard.
     const pageRef = useRef(null);

@@ -65,5 +65,5 @@ export function ManualAddressForm({onConnect, onFocusChange}) {
 const styles = StyleSheet.create({
     fields: {flexDirection: 'row', gap: spacing.sm},
     address: {flex: 7},
-    port: {flex: 3},
+    port: {flex: 3, minWidth: 84},
 });

@@ -1,9 +1,11 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {SegmentedControl, StatusMessage, Text} from 'app/components';
+import {IconButton, SegmentedControl, StatusMessage, Text} from 'app/components';
 import {useIsKeyboardVisible} from 'app/hooks/useIsKeyboardVisible';
 import {useWindowClass} from 'app/hooks/useWindowClass';
+import {useStoredRoute} from 'app/stores/hooks';
 import {spacing} from 'app/theme';
 import {KeyboardCapture} from './KeyboardCapture';
 import {PageKeys} from './PageKeys';
@@ -11,6 +13,23 @@ import {RouteChips} from './RouteChips';
 import {useTextEntry} from './useTextEntry';
 
 const MODES = ['keyboard', 'route'];
+
+function RouteHeader() {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const hasRoute = useStoredRoute(({text}) => text.trim() !== '');
+
+    return (
+        hasRoute && (
+            <>
+                <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.hint}>
+                    {t('entry.routeHint')}
+                </Text>
+                <IconButton icon="pencil-outline" color="accent" label={t('entry.editRoute')} onPress={() => navigation.navigate('Route')} />
+            </>
+        )
+    );
+}
 
 /** Replaces the keypad of `unit` with keyboard entry or the pasted route. Beside the on-screen keyboard it takes as little room as it can. */
 export function EntryPanel({unit}) {
@@ -33,13 +52,7 @@ export function EntryPanel({unit}) {
                     onChange={setMode}
                     isDense
                 />
-                {isRouteMode ? (
-                    <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.hint}>
-                        {t('entry.routeHint')}
-                    </Text>
-                ) : (
-                    <KeyboardCapture position={unit.position} onType={entry.typeText} />
-                )}
+                {isRouteMode ? <RouteHeader /> : <KeyboardCapture position={unit.position} onType={entry.typeText} />}
             </View>
             {!isCramped && <PageKeys unit={unit} entry={entry} />}
             {entry.error && <StatusMessage text={entry.error} />}

@@ -64,7 +64,7 @@ export function KeyboardCapture({position, onType}) {
     const isScreenFocused = useIsFocused();
     const [isActive, setIsActive] = useState(false);
     const [inputKey, setInputKey] = useState(0);
-    const label = t('entry.typingInto', {position: t(`cdu.positions.${position}`)});
+    const label = t('entry.typingInto', {position: t(`unit.positions.${position}`)});
 
     function handleBlur() {
         setIsActive(false);

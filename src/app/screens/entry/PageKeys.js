@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useAppModel} from 'app/stores/hooks';
 import {fonts, spacing} from 'app/theme';
+import {getSpokenLabel} from 'app/unit/keys/spokenLabel';
 import {Chip} from './Chip';
 
 const PAGE_KEY_IDS = ['RTE', 'LEGS', 'PREV_PAGE', 'NEXT_PAGE', 'UP', 'DOWN', 'CLR', 'EXEC'];
@@ -20,13 +21,12 @@ export function PageKeys({unit: {layout, position}, entry}) {
                 const keyState = entry.getKeyState(key.id);
                 const label = t(`entry.pageKeys.${key.id}`, {defaultValue: key.label.split(/[\n/]/)[0]});
                 const isLit = key.id === 'EXEC' && isExecLit;
-                const spokenKey = isLit ? 'entry.litKey' : 'entry.key';
                 return (
                     <Chip
                         key={key.id}
                         testID={`entry-key-${key.id}`}
                         label={label}
-                        spokenLabel={t(keyState === 'locked' ? 'entry.lockedKey' : spokenKey, {label})}
+                        spokenLabel={getSpokenLabel(t, {key, state: keyState, isLit})}
                         icon={keyState === 'locked' ? 'lock' : undefined}
                         color={isLit ? 'success' : undefined}
                         isDisabled={keyState === 'disabled'}

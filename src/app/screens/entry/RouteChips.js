@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {mapTextToKeys} from 'core/entry/characterKeys';
 import {parseRoute} from 'core/entry/route';
-import {Button, StatusMessage, Text, TextButton} from 'app/components';
+import {Button, StatusMessage, Text} from 'app/components';
 import {useAppModel, useStoredRoute} from 'app/stores/hooks';
 import {spacing} from 'app/theme';
 import {Chip} from './Chip';
@@ -62,12 +62,6 @@ export function RouteChips({layout, entry}) {
                     );
                 })}
             </View>
-            <View style={styles.summary}>
-                <Text variant="caption" color="textSecondary" style={styles.progress}>
-                    {t('entry.routeProgress', {typedCount: typedIndexes.length, itemCount: items.length})}
-                </Text>
-                <TextButton label={t('entry.editRoute')} onPress={openRouteSheet} />
-            </View>
         </ScrollView>
     );
 }
@@ -75,8 +69,6 @@ export function RouteChips({layout, entry}) {
 const styles = StyleSheet.create({
     content: {gap: spacing.sm},
     chips: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2},
-    summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.xs},
-    progress: {flex: 1},
     empty: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, paddingHorizontal: spacing.lg},
     centred: {textAlign: 'center'},
 });

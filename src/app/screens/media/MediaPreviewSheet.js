@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, Confirmation, Sheet, StatusMessage, TextButton} from 'app/components';
@@ -20,7 +20,8 @@ export function MediaPreviewSheet({route}) {
     const {isConfirming, cancelClose, closeRoute} = useDiscardGuard(saveStatus === 'saving' || (item.kind === 'video' && !isKept));
     const file = {uri: item.uri, kind: item.kind};
 
-    useEffect(() => () => mediaStore.getState().deleteItem(item), [mediaStore, item]);
+    const wasShareOpenedRef = useRef(false);
+    useEffect(() => () => mediaStore.getState().deleteItem(item, {wasShareOpened: wasShareOpenedRef.current}), [mediaStore, item]);
 
     async function saveItem() {
         setSaveStatus('saving');
@@ -37,6 +38,7 @@ export function MediaPreviewSheet({route}) {
     }
 
     async function shareItem() {
+        wasShareOpenedRef.current = true;
         const result = await services.sharing.shareFile(file).catch(() => 'failed');
         setShareStatus((status) => (status === 'shared' && result === 'cancelled' ? status : result));
     }
