@@ -13,7 +13,10 @@ export const ROUND_TRIP_MS = 10;
  * Runs the fake plugin on the virtual network. It announces itself from each of `announcedAddresses` and is reachable
  * at `address` only.
  */
-function startVirtualPlugin({scheduler, network}, {address = HOST_ENDPOINT.address, announcedAddresses = [address], isRecording = true, ...options} = {}) {
+export function startVirtualPlugin(
+    {scheduler, network},
+    {address = HOST_ENDPOINT.address, announcedAddresses = [address], isRecording = true, ...options} = {},
+) {
     const {port} = HOST_ENDPOINT;
     const executedInputs = [];
     const engine = createPluginEngine({

@@ -3,7 +3,7 @@ function foldText(text) {
     return text
         .normalize('NFKD')
         .toLowerCase()
-        .replace(/[^a-z0-9]/g, '');
+        .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 /** Returns true if every word of `query` occurs in one of `texts`, ignoring case, accents and punctuation. */
