@@ -33,7 +33,7 @@ export const test = baseTest.extend({
         const pageErrors = [];
         page.on('pageerror', (error) => pageErrors.push(error));
         await provide(await createPreviewApp({page, previewUrl: preview.url, listenPort}));
-        await page.goto('about:blank');
+        await page.close();
         await preview.close();
         expect(pageErrors).toEqual([]);
     },
