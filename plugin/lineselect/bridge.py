@@ -114,18 +114,22 @@ class Bridge:
     def _receive_messages(self, now_ms: int) -> None:
         if not self._transport.ensure_open(now_ms):
             return
-        self._clients.remove_expired(now_ms)
         datagrams = self._transport.receive_datagrams()
+        if self._is_backlog_expired:
+            # The app takes a new socket every 2 s of silence. Its closed ones would fill the client table.
+            datagrams = [datagram for datagram in datagrams if self._clients.is_subscriber(datagram[1])]
         selected_datagrams = self._clients.select_datagrams(datagrams)
         self._dropped_datagram_count += len(datagrams) - len(selected_datagrams)
         # Repeated messages within one frame share a reply. For a stream, that is the latest ack.
         replies: Replies = {}
         for datagram, endpoint in selected_datagrams:
             message = self._parse_datagram(datagram, endpoint)
-            if message is not None:
+            # Of a backlog only the renewals apply. The app resends the input that is still current.
+            if message is not None and (isinstance(message, Subscribe) or not self._is_backlog_expired):
                 self._handle_message(message, endpoint, replies, now_ms)
         for (endpoint, _), reply in replies.items():
             self._transport.send(encode_message(reply), endpoint)
+        self._clients.remove_expired(now_ms)
         if self._transport.is_drained:
             self._is_backlog_expired = False
 
@@ -160,7 +164,7 @@ class Bridge:
             if accepted_seq > 0:
                 ack = {"t": "ack", "streamId": message.stream_id, "seq": accepted_seq}
                 replies[endpoint, f"ack {message.stream_id}"] = ack
-        elif not self._is_backlog_expired:
+        else:
             self._input_router.route_unacknowledged(message, client, now_ms)
 
     def _dispatch_keys(self, now_ms: int) -> None:

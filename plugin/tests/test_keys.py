@@ -178,6 +178,25 @@ def test_no_key_fires_after_the_flight_loop_was_suspended(simulation, client):
     assert simulation.list_command_names() == ["sim/FMS/key_A", "sim/FMS/key_B"]
 
 
+@pytest.mark.parametrize("fields", [{}, {"streamId": "no-clock"}], ids=["version 1", "version 2"])
+def test_a_key_without_a_timestamp_does_not_fire_after_a_suspension(simulation, client, fields):
+    # Windows reports an ICMP error between the datagrams, which does not mean that the backlog has ended.
+    simulation.network.deliver(OSError(10052, "Time to live expired"))
+    client.send(t="key", pos="pilot", k="EXEC", seq=1, **fields)
+    simulation.run_frames(frame_ms=10_000)
+    simulation.run_for(100)
+    assert simulation.list_commands() == []
+
+
+def test_a_key_pressed_at_the_end_of_a_suspension_fires_when_it_is_resent(simulation, client):
+    simulation.clock.elapsed_ms += 3000
+    message = client.create_input("A")
+    for _ in range(2):
+        client.send(**message)
+        simulation.run_frames()
+    assert simulation.list_command_names() == ["sim/FMS/key_A"]
+
+
 def test_aircraft_change_discards_queued_input(simulation, client):
     client.press_keys(["A", "EXEC"])
     simulation.run_frames()

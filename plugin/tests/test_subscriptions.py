@@ -140,6 +140,22 @@ def test_serves_16_clients_and_another_when_one_has_left(simulation):
     assert simulation.connect_client().list_messages("cdu") != []
 
 
+def test_closed_sockets_in_the_backlog_of_a_suspension_do_not_lock_out_the_app(simulation):
+    # While X-Plane loads a flight, the app subscribes from a new socket every 2 s.
+    for _ in range(30):
+        simulation.create_client().subscribe()
+    simulation.run_frames(frame_ms=60_000)
+    assert len(simulation.connect_client().list_messages("cdu")) == 1
+
+
+def test_a_subscription_that_was_renewed_during_a_suspension_continues(simulation, client):
+    client.subscribe()
+    simulation.run_frames(frame_ms=8000)
+    show_title(simulation, "CHANGED")
+    simulation.run_for(100)
+    assert client.get_last("cdu")["rows"][0] == "CHANGED"
+
+
 def test_senders_without_a_subscription_do_not_lock_out_a_subscriber(simulation):
     for _ in range(20):
         simulation.create_client().send(t="ping", sentAtMs=1)
