@@ -1,4 +1,5 @@
 import json
+import re
 from pathlib import Path
 
 import pytest
@@ -62,6 +63,7 @@ def test_unknown_aircraft_is_served_through_the_default_fms(start_simulation):
     [
         (Identity("MD88", "Rotate", ""), "Rotate/md80/instruments/cdu_line_01"),
         (Identity("E190", "X-Crafts", ""), "XCrafts/FMS/CDU_1_01"),
+        (Identity("B462", "", ""), "FJCC/UFMC/LINE_1"),
         (Identity("A320", "FlightFactor", ""), "any/dataref"),
     ],
 )
@@ -168,6 +170,20 @@ def test_hello_omits_what_an_older_simulator_lacks(start_simulation):
     assert hello["positions"] == ["pilot", "copilot"]
     assert {"PERF", "MENU", "EXEC", "SELECTOR"} <= set(hello["unavailableKeyIds"])
     assert "INIT_REF" not in hello["unavailableKeyIds"]
+
+
+@pytest.mark.parametrize(
+    ("aircraft_key", "position", "text_name_pattern"),
+    [("A339_TOLISS", "engineer", "MCDU3(?!VertSlewKeys)"), ("B757_FLIGHTFACTOR", "pilot", "cduL/display/symbols$")],
+)
+def test_a_screen_without_text_datarefs_is_unsupported_and_not_blank(
+    start_simulation, aircraft_key, position, text_name_pattern
+):
+    simulation = start_simulation(aircraft_key)
+    for name in list(filter(re.compile(text_name_pattern).search, simulation.xp.datarefs)):
+        del simulation.xp.datarefs[name]
+    simulation.restart_plugin()
+    assert simulation.connect_client(position).get_last("cdu").get("status") == "unsupported"
 
 
 def test_reads_the_nul_padded_lines_of_xplane_11(start_simulation):

@@ -1,6 +1,6 @@
 """Reads one unit's screen and lamps."""
 
-from ..decoders.common import Section, Values
+from ..decoders.common import Section, Source, Values
 from ..screen import Row, Screen
 from .datarefs import Reader
 
@@ -8,7 +8,8 @@ from .datarefs import Reader
 class SectionReader:
     """Reads into two alternating buffers, so that an unchanged section costs one comparison and no decoding."""
 
-    def __init__(self, section: Section, readers: list[Reader | None]) -> None:
+    def __init__(self, section: Section, readers_by_source: dict[Source, Reader | None]) -> None:
+        readers = [readers_by_source[source] for source in section.sources]
         self._decode = section.decode
         self._readers = [(index, *reader) for index, reader in enumerate(readers) if reader is not None]
         self._values: Values = [[] for _ in readers]

@@ -40,15 +40,16 @@ class LoadedAircraft:
         return self.unresolved_names.resolve(f"dataref {source.name}", partial(find_reader, self._xp, source))
 
     def _resolve_display(self, unit_profile: UnitProfile) -> Display | None:
-        readers = [[self._resolve_reader(source) for source in section.sources] for section in unit_profile.sections]
-        if not any(any(section_readers) for section_readers in readers):
+        sections = unit_profile.sections
+        readers = {source: self._resolve_reader(source) for section in sections for source in section.sources}
+        if not any(reader and source.is_text for source, reader in readers.items()):
             return None
         lamp_readers = {
             lamp: reader
             for lamp, element in unit_profile.lamps.items()
             if (reader := self._resolve_reader(Source(element.name, element.offset + 1, is_text=False)))
         }
-        return Display(list(map(SectionReader, unit_profile.sections, readers)), lamp_readers)
+        return Display([SectionReader(section, readers) for section in sections], lamp_readers)
 
     def _find_key(self, binding: Binding) -> Key | None:
         if binding.command is not None and (handle := self._xp.findCommand(binding.command)) is not None:
