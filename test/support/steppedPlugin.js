@@ -5,14 +5,12 @@ import {LOOPBACK_ADDRESS} from '../../dev/nodeUdp';
 import {startRealPlugin} from './realPlugin';
 import {HOST_ENDPOINT} from './virtualCockpit';
 
-const FRAME_DURATION_MS = 1000 / 60;
-
 /**
- * Attaches the real plugin to a virtual cockpit's network at `HOST_ENDPOINT`, with both on one virtual clock at 60 fps.
+ * Attaches the real plugin to a virtual cockpit's network at `HOST_ENDPOINT`, with both on one virtual clock.
  * The plugin sees the app as one loopback socket, and its replies go to the app's most recent socket.
  */
-export async function attachSteppedPlugin({scheduler, network}) {
-    const plugin = await startRealPlugin({isStepped: true});
+export async function attachSteppedPlugin({scheduler, network}, {aircraftKey, fps = 60} = {}) {
+    const plugin = await startRealPlugin({aircraftKey, fps, isStepped: true});
     const socket = dgram.createSocket('udp4').bind(0, LOOPBACK_ADDRESS);
     await once(socket, 'listening');
     const outgoingTexts = [];
@@ -40,9 +38,10 @@ export async function attachSteppedPlugin({scheduler, network}) {
 
     return {
         commands: plugin.commands,
+        datarefWrites: plugin.datarefWrites,
         /** Advances the clock until the next simulator frame, and runs that frame. */
         async runFrame() {
-            await scheduler.advanceTime(FRAME_DURATION_MS);
+            await scheduler.advanceTime(1000 / fps);
             await Promise.all(outgoingTexts.splice(0).map((text) => new Promise((resolve) => socket.send(text, plugin.port, LOOPBACK_ADDRESS, resolve))));
             await plugin.stepFrames(1);
             await drainSocket();

@@ -1,8 +1,8 @@
 import {interval} from 'rxjs';
 import {createInputStream} from './inputStream';
 
-// 12.5 keys a second, which an aircraft that needs two simulator frames for each key still takes at 25 fps.
-const TYPING_INTERVAL_MS = 80;
+// A dataref key takes two simulator frames, and X-Plane runs in real time down to 20 fps.
+const TYPING_INTERVAL_MS = 100;
 const TYPING_WINDOW_SIZE = 4;
 
 export const MAX_UNACKNOWLEDGED_COUNT = 128;

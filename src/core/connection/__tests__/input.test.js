@@ -222,7 +222,7 @@ describe('typeKeys', () => {
         link.typeKeys({position: 'pilot', keyIds: createKeyIds(300)});
         tapKeys('EXEC');
         await advanceTime(1000);
-        expect(plugin.executedInputs).toHaveLength(13);
+        expect(plugin.executedInputs).toHaveLength(10);
         await advanceTime(30000);
         expect(plugin.getExecutedKeyIds()).toEqual([...createKeyIds(300), 'EXEC']);
         expect(current.inputFailureCount).toBe(0);
