@@ -1,5 +1,6 @@
-"""The work of one flight loop: detection, receiving, keys, frames and announcements."""
+"""The work of one simulator frame: detection, receiving, keys, frames and announcements."""
 
+from collections.abc import Callable
 from typing import TypeAlias
 
 from . import PLUGIN_VERSION
@@ -58,22 +59,22 @@ class Bridge:
         self._previous_frame_ms: int | None = None
         self._is_backlog_expired = False
         self._dropped_datagram_count = 0
-        self._steps = (
-            self._discard_expired_input,
-            self._track_aircraft,
-            self._receive_messages,
-            self._dispatch_keys,
-            self._publish_frames,
-            self._send_heartbeat,
-        )
+        self._operated_positions: list[str] = []
+        """The positions at which a key went down or up in this frame."""
 
-    def run_frame(self, now_ms: int) -> None:
-        """A step that raises is logged and does not prevent the later steps."""
-        for step in self._steps:
-            try:
-                step(now_ms)
-            except Exception as error:
-                self._logger.log_exception(step.__name__.lstrip("_"), error)
+    def begin_frame(self, now_ms: int) -> None:
+        """Runs before the flight model."""
+        self._run_step(self._discard_expired_input, now_ms)
+        self._run_step(self._track_aircraft, now_ms)
+        self._run_step(self._receive_messages, now_ms)
+        self._run_step(self._dispatch_keys, now_ms)
+        self._run_step(self._publish_other_units, now_ms)
+        self._run_step(self._send_heartbeat, now_ms)
+
+    def finish_frame(self, now_ms: int) -> None:
+        """Runs after the flight model, by when an aircraft may already have drawn the result of this frame's key."""
+        if self._operated_positions:
+            self._run_step(self._publish_operated_units, now_ms)
 
     def unload_aircraft(self) -> None:
         self._tracker.invalidate()
@@ -90,6 +91,13 @@ class Bridge:
             "Connected devices": len(self._clients.list_subscribers()),
             "Dropped datagrams": self._dropped_datagram_count + self._transport.oversized_datagram_count,
         }
+
+    def _run_step(self, step: Callable[[int], None], now_ms: int) -> None:
+        """A step that raises is logged and does not prevent the later steps."""
+        try:
+            step(now_ms)
+        except Exception as error:
+            self._logger.log_exception(step.__name__.lstrip("_"), error)
 
     def _discard_expired_input(self, now_ms: int) -> None:
         # X-Plane suspends flight loops while it loads and in its menus. Keys from before must not fire afterwards.
@@ -168,14 +176,21 @@ class Bridge:
             self._input_router.route_unacknowledged(message, client, now_ms)
 
     def _dispatch_keys(self, now_ms: int) -> None:
-        for position in self._input_router.dispatch_keys(now_ms):
+        self._operated_positions = self._input_router.dispatch_keys(now_ms)
+        for position in self._operated_positions:
             self._publishers[position].start_fast_polling(now_ms)
 
-    def _publish_frames(self, now_ms: int) -> None:
+    def _publish_other_units(self, now_ms: int) -> None:
+        self._publish_units([position for position in POSITIONS if position not in self._operated_positions], now_ms)
+
+    def _publish_operated_units(self, now_ms: int) -> None:
+        self._publish_units(self._operated_positions, now_ms)
+
+    def _publish_units(self, positions: list[str], now_ms: int) -> None:
         subscribers = self._clients.list_subscribers()
         if subscribers and self._tracker.aircraft is not None:
-            for publisher in self._publishers.values():
-                publisher.publish(subscribers, now_ms)
+            for position in positions:
+                self._publishers[position].publish(subscribers, now_ms)
 
     def _send_heartbeat(self, now_ms: int) -> None:
         aircraft = self._tracker.aircraft

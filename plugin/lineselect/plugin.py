@@ -1,5 +1,6 @@
-"""The plugin's life cycle, flight loop and menu."""
+"""The plugin's life cycle, flight loops and menu."""
 
+from collections.abc import Callable
 from pathlib import Path
 
 from . import PLUGIN_VERSION
@@ -25,6 +26,7 @@ class Plugin:
         self._tracker = AircraftTracker(xp, system, profiles, self._logger)
         self._bridge: Bridge | None = None
         self._menu: Handle | None = None
+        self._flight_loops: list[Handle] = []
 
     def start(self) -> None:
         self._logger.log(f"Version {PLUGIN_VERSION} started.")
@@ -55,12 +57,14 @@ class Plugin:
             # The number begins with the major version: 11550 is X-Plane 11.55.
             simulator_version=int(str(self._xp.getVersions()[0])[:2]),
         )
-        self._xp.registerFlightLoopCallback(self._run_flight_loop, EVERY_FRAME, None)
+        self._start_flight_loop(self._bridge.begin_frame, self._xp.FlightLoop_Phase_BeforeFlightModel)
+        self._start_flight_loop(self._bridge.finish_frame, self._xp.FlightLoop_Phase_AfterFlightModel)
 
     def disable(self) -> None:
+        while self._flight_loops:
+            self._xp.destroyFlightLoop(self._flight_loops.pop())
         bridge, self._bridge = self._bridge, None
         if bridge is not None:
-            self._xp.unregisterFlightLoopCallback(self._run_flight_loop, None)
             bridge.close()
 
     def handle_message(self, message: int, parameter: int) -> None:
@@ -68,10 +72,14 @@ class Plugin:
         if is_aircraft_message and parameter == USER_AIRCRAFT_INDEX and self._bridge is not None:
             self._bridge.unload_aircraft()
 
-    def _run_flight_loop(self, since_last_call_s: float, since_last_loop_s: float, counter: int, ref: None) -> float:
-        if self._bridge is not None:
-            self._bridge.run_frame(self._system.get_monotonic_ms())
-        return EVERY_FRAME
+    def _start_flight_loop(self, run_phase: Callable[[int], None], phase: int) -> None:
+        def run_flight_loop(since_last_call_s: float, since_last_loop_s: float, counter: int, ref: None) -> float:
+            run_phase(self._system.get_monotonic_ms())
+            return EVERY_FRAME
+
+        flight_loop = self._xp.createFlightLoop(run_flight_loop, phase, None)
+        self._flight_loops.append(flight_loop)
+        self._xp.scheduleFlightLoop(flight_loop, EVERY_FRAME)
 
     def _write_report(self, menu_ref: None, item_ref: None) -> None:
         aircraft = self._tracker.aircraft

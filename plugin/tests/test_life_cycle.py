@@ -10,7 +10,7 @@ import pytest
 DEV_DIRECTORY = Path(__file__).parents[1] / "dev"
 
 
-def test_stop_closes_the_socket_and_removes_the_menu_and_the_flight_loop(simulation):
+def test_stop_closes_the_socket_and_removes_the_menu_and_the_flight_loops(simulation):
     simulation.host.stop_plugin()
     simulation.run_for(2000)
     assert (simulation.network.bound_socket, simulation.xp.menus) == (None, [])

@@ -118,6 +118,16 @@ def test_changed_frame_leaves_one_simulator_frame_after_the_key(simulation, clie
     assert client.get_scratchpad() == "K"
 
 
+@pytest.mark.parametrize("aircraft_key", ["B738", "B757_FLIGHTFACTOR"])
+def test_changed_frame_leaves_with_the_key_if_the_aircraft_redraws_early(start_simulation, aircraft_key):
+    simulation = start_simulation(aircraft_key)
+    simulation.host.redraws_early = True
+    client = simulation.connect_client()
+    client.press_keys("K")
+    simulation.run_frames()
+    assert client.get_scratchpad() == "K"
+
+
 def test_missing_position_is_unsupported(simulation):
     frame = simulation.connect_client("engineer").get_last("cdu")
     assert frame["status"] == "unsupported"

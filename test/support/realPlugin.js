@@ -11,6 +11,7 @@ const HOST_SCRIPT = path.join(__dirname, '../../plugin/dev/run_host.py');
  * (`{name, index, value}`) and `logLines` are live arrays. Without `discoveryPort` it announces to an unused port.
  *
  * @param options.isStepped Time advances only through `stepFrames`.
+ * @param options.redrawsEarly The aircraft redraws before the flight model instead of at the end of the frame.
  * @param options.namespaceCommand A command prefix that enters a network namespace, where the plugin then broadcasts.
  */
 export async function startRealPlugin({
@@ -21,6 +22,7 @@ export async function startRealPlugin({
     name = 'SIM-PC',
     fps = 60,
     isStepped = false,
+    redrawsEarly = false,
     namespaceCommand = [],
 } = {}) {
     const options = {aircraft: aircraftKey, 'xplane-version': xplaneVersion, port, 'discovery-port': discoveryPort ?? (await findFreeUdpPort()), name, fps};
@@ -30,6 +32,7 @@ export async function startRealPlugin({
         HOST_SCRIPT,
         ...Object.entries(options).flatMap(([optionName, value]) => [`--${optionName}`, String(value)]),
         ...(isStepped ? ['--stepped'] : []),
+        ...(redrawsEarly ? ['--redraw-early'] : []),
         ...(namespaceCommand.length > 0 ? ['--lan'] : []),
     ];
     const child = spawn(program, programArguments, {stdio: ['pipe', 'pipe', 'inherit']});

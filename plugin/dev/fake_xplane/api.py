@@ -33,6 +33,16 @@ class Command:
 
 
 @dataclass(eq=False)
+class FlightLoop:
+    """A flight loop does not run until it is scheduled."""
+
+    callback: FlightLoopCallback
+    phase: int
+    reference: Any
+    interval: float = 0
+
+
+@dataclass(eq=False)
 class Menu:
     name: str | None
     handler: Callable[[Any, Any], None] | None
@@ -46,14 +56,15 @@ class FakeXPlaneApi:
     Type_FloatArray = 8
     Type_IntArray = 16
     Type_Data = 32
+    FlightLoop_Phase_BeforeFlightModel = 0
+    FlightLoop_Phase_AfterFlightModel = 1
     MSG_PLANE_LOADED = 102
-    MSG_AIRPORT_LOADED = 103
     MSG_PLANE_UNLOADED = 106
 
     def __init__(self, directory: Path, xplane_version: int, emit_event: Callable[[Event], None]) -> None:
         self._directory = directory
         self._emit_event = emit_event
-        self._flight_loops: list[tuple[FlightLoopCallback, Any]] = []
+        self._flight_loops: list[FlightLoop] = []
         self._loop_counter = 0
         self.xplane_version = xplane_version
         self.datarefs: dict[str, Dataref] = {}
@@ -72,13 +83,14 @@ class FakeXPlaneApi:
     def register_command(self, name: str, handler: Callable[[str], None] | None = None) -> None:
         self.commands.setdefault(name, Command(name)).handler = handler
 
-    def run_flight_loops(self, elapsed_s: float) -> None:
-        """Runs each callback once. Raises where XPPython3 4 would silently disable the flight loop."""
+    def run_flight_loops(self, phase: int, elapsed_s: float) -> None:
+        """Runs each callback of `phase` once. Raises where XPPython3 4 would silently disable the flight loop."""
         self._loop_counter += 1
-        for callback, reference in self._flight_loops:
-            interval = callback(elapsed_s, elapsed_s, self._loop_counter, reference)
-            if interval != -1:
-                raise RuntimeError(f"the flight loop returned {interval!r} and would not run in the next frame")
+        for loop in self._flight_loops:
+            if loop.phase == phase and loop.interval != 0:
+                interval = loop.callback(elapsed_s, elapsed_s, self._loop_counter, loop.reference)
+                if interval != -1:
+                    raise RuntimeError(f"the flight loop returned {interval!r} and would not run in the next frame")
 
     # The plugin's side.
 
@@ -172,12 +184,15 @@ class FakeXPlaneApi:
     def commandEnd(self, commandRef: Command) -> None:
         self._run_command(commandRef, "end")
 
-    def registerFlightLoopCallback(self, callback: FlightLoopCallback, interval: float = 0, refCon: Any = None) -> None:
-        if interval != 0:
-            self._flight_loops.append((callback, refCon))
+    def createFlightLoop(self, callback: FlightLoopCallback, phase: int = 0, refCon: Any = None) -> FlightLoop:
+        self._flight_loops.append(FlightLoop(callback, phase, refCon))
+        return self._flight_loops[-1]
 
-    def unregisterFlightLoopCallback(self, callback: FlightLoopCallback, refCon: Any = None) -> None:
-        self._flight_loops.remove((callback, refCon))
+    def scheduleFlightLoop(self, flightLoopID: FlightLoop, interval: float = 0) -> None:
+        flightLoopID.interval = interval
+
+    def destroyFlightLoop(self, flightLoopID: FlightLoop) -> None:
+        self._flight_loops.remove(flightLoopID)
 
     def createMenu(self, name: str | None = None, *, handler: Callable[[Any, Any], None] | None = None) -> Menu:
         self.menus.append(Menu(name, handler))

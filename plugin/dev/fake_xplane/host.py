@@ -41,7 +41,7 @@ def import_entry_module(xp: FakeXPlaneApi) -> ModuleType:
 
 
 class FakeHost:
-    """`directory` stands for the X-Plane folder."""
+    """`directory` stands for the X-Plane directory."""
 
     def __init__(self, directory: Path, xplane_version: int, system: System, emit_event: Callable[[Event], None]):
         self._system = system
@@ -50,6 +50,8 @@ class FakeHost:
         self.preferences_directory.mkdir(parents=True, exist_ok=True)
         self.xp = FakeXPlaneApi(directory, xplane_version, emit_event)
         self.plugin: Any = None
+        self.redraws_early = False
+        """True if the aircraft runs before the flight model. Otherwise it runs last, which is the slowest order."""
         # The default FMS datarefs and commands exist with every aircraft.
         self.aircraft = FakeAircraft(self.xp, find_profile("OTHER_AIRCRAFT"))
 
@@ -83,10 +85,14 @@ class FakeHost:
         self.send_message(self.xp.MSG_PLANE_LOADED)
 
     def run_frame(self, elapsed_s: float) -> None:
-        """The aircraft runs after the plugin, so a screen changes one frame after its key: the slower order."""
-        self.xp.run_flight_loops(elapsed_s)
+        """Within each phase the aircraft runs after the plugin, because X-Plane loads it later."""
+        self.xp.run_flight_loops(self.xp.FlightLoop_Phase_BeforeFlightModel, elapsed_s)
+        if self.redraws_early:
+            self.aircraft.update()
+        self.xp.run_flight_loops(self.xp.FlightLoop_Phase_AfterFlightModel, elapsed_s)
         self._register_pending_aircraft()
-        self.aircraft.update()
+        if not self.redraws_early:
+            self.aircraft.update()
 
     def _register_pending_aircraft(self) -> None:
         if self._pending_aircraft is not None and self._system.get_monotonic_ms() >= self._pending_aircraft[1]:

@@ -28,6 +28,7 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--discovery-port", type=int, default=49800)
     parser.add_argument("--name", default="SIM-PC")
     parser.add_argument("--fps", type=float, default=60)
+    parser.add_argument("--redraw-early", action="store_true", help="run the aircraft before the flight model")
     parser.add_argument("--lan", action="store_true", help="announce on every interface instead of loopback")
     parser.add_argument("--stepped", action="store_true", help="advance a virtual clock on each step action")
     arguments = parser.parse_args()
@@ -58,6 +59,7 @@ class HostProcess:
         }
         system = System(self._clock.get_monotonic_ms, self._clock.get_wall_clock_ms) if self._clock else System()
         self._host = FakeHost(directory, arguments.xplane_version, system, self._handle_event)
+        self._host.redraws_early = arguments.redraw_early
         self._host.load_aircraft(arguments.aircraft)
 
     def run(self) -> None:
