@@ -1,4 +1,4 @@
-import {decodeRows} from 'core/protocol/cellEncoding';
+import {decodeStyle} from 'core/protocol/cellEncoding';
 import {MAX_PAYLOAD_BYTES} from 'core/protocol/constants';
 import {COLUMN_COUNT} from './pageMarkup';
 
@@ -25,6 +25,17 @@ function encodeVersion2(header, frame) {
             return texts;
         }
     }
+}
+
+/** Converts version 2 `rows` and `styles` to version 1 `lines` of `columnCount` cells each. */
+export function decodeRows({rows, styles}, columnCount) {
+    return rows.map((row, rowIndex) => {
+        const characters = Array.from(row);
+        return Array.from({length: columnCount}, (_, columnIndex) => ({
+            ch: characters[columnIndex] ?? ' ',
+            ...decodeStyle(styles[rowIndex][columnIndex] ?? '0'),
+        }));
+    });
 }
 
 function encodeVersion1(header, frame) {

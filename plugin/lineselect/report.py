@@ -8,8 +8,8 @@ from .aircraft.loaded_aircraft import LoadedAircraft
 REPORT_FILE_NAME = "LineSelect report.txt"
 
 
-def format_report(aircraft: LoadedAircraft, xplane_version: int, network_facts: dict[str, object]) -> str:
-    facts = {
+def format_report(aircraft: LoadedAircraft, xplane_version: int, network_fields: dict[str, object]) -> str:
+    fields = {
         "Plugin version": PLUGIN_VERSION,
         "X-Plane version": xplane_version,
         "Python version": platform.python_version(),
@@ -22,8 +22,8 @@ def format_report(aircraft: LoadedAircraft, xplane_version: int, network_facts: 
             f"Unit {position}": f"{'readable' if unit.display else 'unsupported'}, {len(unit.keys)} keys"
             for position, unit in aircraft.units.items()
         },
-        **network_facts,
+        **network_fields,
     }
     labels = aircraft.unresolved_names.list_labels()
-    lines = [*(f"{name}: {value}" for name, value in facts.items()), "", f"Unresolved names: {len(labels)}", *labels]
+    lines = [*(f"{name}: {value}" for name, value in fields.items()), "", f"Unresolved names: {len(labels)}", *labels]
     return "\n".join(lines) + "\n"

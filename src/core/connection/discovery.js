@@ -10,7 +10,7 @@ const RETRY_INTERVAL_MS = 2000;
 const SOCKET_SILENCE_TIMEOUT_MS = 10000;
 
 export const MAX_HOST_COUNT = 32;
-export const MAX_ENDPOINT_COUNT = 8;
+const MAX_ENDPOINT_COUNT = 8;
 
 export const EMPTY_DISCOVERY = {hosts: [], error: null};
 

@@ -28,14 +28,3 @@ export function encodeLines(lines) {
         styles: trimmedLines.map((cells) => cells.map(encodeStyle).join('')),
     };
 }
-
-/** Converts version 2 `rows` and `styles` to version 1 `lines` of `columnCount` cells each. */
-export function decodeRows({rows, styles}, columnCount) {
-    return rows.map((row, rowIndex) => {
-        const characters = Array.from(row);
-        return Array.from({length: columnCount}, (_, columnIndex) => ({
-            ch: characters[columnIndex] ?? ' ',
-            ...decodeStyle(styles[rowIndex][columnIndex] ?? '0'),
-        }));
-    });
-}

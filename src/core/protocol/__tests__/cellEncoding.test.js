@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import {COLORS, decodeRows, decodeStyle, encodeLines, encodeStyle} from '../cellEncoding';
+import {decodeRows} from '../../../../dev/simulator/frameEncoder';
+import {COLORS, decodeStyle, encodeLines, encodeStyle} from '../cellEncoding';
 
 const cellArbitrary = fc.record({
     ch: fc.constantFrom(...'AZ09 /.☐°←→↑↓Δ⬡◀▶😀'),
