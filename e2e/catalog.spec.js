@@ -7,7 +7,6 @@ const NEW_PROFILE = {...bundledCatalog.profiles.find(({key}) => key === 'A320_TO
 
 const test = baseTest.extend({
     catalogServer: [
-        // eslint-disable-next-line no-empty-pattern
         async ({}, provide) => {
             const server = await startCatalogServer();
             await provide(server);

@@ -20,7 +20,6 @@ function createPluginFixture(startPlugin) {
 }
 
 // Playwright reads a fixture's dependencies from its destructured first parameter, which may therefore be empty.
-/* eslint-disable no-empty-pattern */
 export const test = baseTest.extend({
     catalogServerUrl: undefined,
     listenPort: async ({}, provide) => provide(await findFreeUdpPort()),

@@ -42,6 +42,15 @@ describe('link states', () => {
         expect(getStatus()).toHaveTextContent(/^Connected/);
     });
 
+    test('offers Discovery when the default simulator never answers', async () => {
+        const app = await renderConnectedApp({plugin: null});
+        await app.advanceTime(10100);
+
+        await app.press('Find simulator');
+
+        expect(screen.getByText('Searching for simulator…')).toBeOnTheScreen();
+    });
+
     test('disables the keys without a local network', async () => {
         const app = await renderConnectedApp();
 

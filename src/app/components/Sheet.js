@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsKeyboardVisible} from 'app/hooks/useIsKeyboardVisible';
 import {useReduceMotion} from 'app/hooks/useReduceMotion';
-import {useTransitionValue} from 'app/hooks/useTransitionValue';
+import {startAnimation, useAnimatedValue, useFadeIn} from 'app/hooks/animatedValues';
 import {useWindowClass} from 'app/hooks/useWindowClass';
 import {radii, sizes, spacing, useTheme} from 'app/theme';
 import {Backdrop} from './Backdrop';
@@ -25,9 +24,9 @@ export function Sheet({title, subtitle, children, footer, testID}) {
     const {isLarge} = useWindowClass();
     const bottomInset = useIsKeyboardVisible() || isLarge ? 0 : insets.bottom;
     const isReduceMotionEnabled = useReduceMotion();
-    const opacity = useTransitionValue(1, {initialValue: 0, durationMs: 280});
+    const opacity = useFadeIn(280);
     const entryOffset = opacity.interpolate({inputRange: [0, 1], outputRange: [isReduceMotionEnabled ? 0 : ENTRY_DISTANCE, 0]});
-    const [dragOffset] = useState(() => new Animated.Value(0));
+    const dragOffset = useAnimatedValue(0);
 
     const closeSheet = () => navigation.goBack();
     const dragGesture = usePanGesture({
@@ -35,7 +34,7 @@ export function Sheet({title, subtitle, children, footer, testID}) {
         activeOffsetY: spacing.sm,
         onUpdate: ({translationY}) => dragOffset.setValue(Math.max(0, translationY)),
         onDeactivate: ({translationY}) => {
-            Animated.timing(dragOffset, {toValue: 0, duration: 200, useNativeDriver: true}).start();
+            startAnimation(dragOffset, 0, 200);
             if (translationY > DISMISS_DISTANCE) {
                 closeSheet();
             }

@@ -3,11 +3,12 @@ import {opacities, sizes} from 'app/theme';
 import {Text} from './Text';
 
 /** A button drawn as coloured text, with a full-size touch target. */
-export function TextButton({label, onPress, variant = 'strong', color = 'accent', isDisabled = false, style, testID}) {
+export function TextButton({label, spokenLabel, onPress, variant = 'strong', color = 'accent', isDisabled = false, style, testID}) {
     return (
         <Pressable
             testID={testID}
             role="button"
+            aria-label={spokenLabel}
             disabled={isDisabled}
             onPress={onPress}
             style={({pressed}) => [styles.button, pressed && styles.pressed, isDisabled && styles.disabled, style]}>

@@ -1,5 +1,5 @@
 import {Animated, StyleSheet, View} from 'react-native';
-import {useTransitionValue} from 'app/hooks/useTransitionValue';
+import {useAnimatedMotion} from 'app/hooks/animatedValues';
 import {radii, useTheme} from 'app/theme';
 import {ListRow} from './ListRow';
 
@@ -8,7 +8,7 @@ const THUMB_TRAVEL = 20;
 /** A row that is a switch: a press anywhere on it flips `value`. */
 export function ToggleRow({value, onChange, ...rowProps}) {
     const {colors} = useTheme();
-    const translateX = useTransitionValue(value ? THUMB_TRAVEL : 0, {durationMs: 140, isMotion: true});
+    const translateX = useAnimatedMotion(value ? THUMB_TRAVEL : 0, 140);
     const toggle = (
         <View style={[styles.track, {backgroundColor: value ? colors.accent : colors.track}]}>
             <Animated.View style={[styles.thumb, {backgroundColor: colors.thumb, transform: [{translateX}]}]} />

@@ -17,7 +17,6 @@ import {TabsScreen} from './TabsScreen';
 
 const Stack = createNativeStackNavigator();
 
-// A contained modal stays below the toast, which is drawn outside the navigator.
 const SHEET_OPTIONS = {presentation: 'containedTransparentModal', animation: 'fade', animationDuration: 200};
 
 export function AppNavigator() {

@@ -1,8 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Platform, Pressable, StyleSheet, View} from 'react-native';
 import {Icon, Text} from 'app/components';
 import {useWindowClass} from 'app/hooks/useWindowClass';
 import {applyOpacity, BAR_MAX_FONT_SCALE, opacities, radii, sizes, spacing, useTheme} from 'app/theme';
+
+// VoiceOver has no trait for a single tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = [
     {id: 'cdu', icon: 'dialpad'},
@@ -25,7 +28,7 @@ export function TabBar({selectedTab, onSelect, isIconOnly = false}) {
                     <Pressable
                         key={id}
                         testID={`tab-${id}`}
-                        role="tab"
+                        role={TAB_ROLE}
                         aria-label={t(`common.tabs.${id}`)}
                         aria-selected={isSelected}
                         onPress={() => onSelect(id)}

@@ -41,7 +41,7 @@ export function TabsScreen({navigation, route}) {
             <View style={styles.fill}>
                 {/* The unit stays mounted behind the other tabs, so that returning to it is immediate. */}
                 {hasHost && (
-                    <View style={isUnitShown ? styles.fill : styles.hidden}>
+                    <View collapsable={false} style={isUnitShown ? styles.fill : styles.hidden}>
                         <CduScreen
                             isShown={isUnitShown}
                             tabBar={hasTabsInStrip ? <TabBar isIconOnly selectedTab={selectedTab} onSelect={selectTab} /> : null}

@@ -1,19 +1,20 @@
-import {Animated, StyleSheet} from 'react-native';
+import {Animated, Platform, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FullWindowOverlay} from 'react-native-screens';
 import {Text} from 'app/components';
 import {useAnnouncement} from 'app/hooks/useAnnouncement';
-import {useTransitionValue} from 'app/hooks/useTransitionValue';
+import {useFadeIn} from 'app/hooks/animatedValues';
 import {useToast} from 'app/stores/hooks';
 import {radii, sizes, spacing, useTheme} from 'app/theme';
 
 function ToastBubble({text}) {
     const {colors} = useTheme();
     const insets = useSafeAreaInsets();
-    const opacity = useTransitionValue(1, {initialValue: 0, durationMs: 200});
+    const opacity = useFadeIn(200);
     useAnnouncement(text);
 
     return (
-        <Animated.View style={[styles.frame, {top: insets.top + spacing.xs, opacity}]}>
+        <Animated.View style={[styles.frame, {top: insets.top + 2, opacity}]}>
             <Text
                 testID="toast"
                 variant="label"
@@ -27,16 +28,22 @@ function ToastBubble({text}) {
 /** The current toast, over the top strip, where it hides no key and takes no touch. */
 export function Toast() {
     const text = useToast((toast) => toast.text);
-    return text === null ? null : <ToastBubble key={text} text={text} />;
+    if (text === null) {
+        return null;
+    }
+    const bubble = <ToastBubble key={text} text={text} />;
+    // iOS presents sheets above the whole root view.
+    return Platform.OS === 'ios' ? <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{bubble}</FullWindowOverlay> : bubble;
 }
 
 const styles = StyleSheet.create({
-    frame: {position: 'absolute', left: spacing.md, right: spacing.md, alignItems: 'center', pointerEvents: 'none'},
+    frame: {position: 'absolute', left: spacing.sm, right: spacing.sm, alignItems: 'center', pointerEvents: 'none'},
     bubble: {
+        width: '100%',
         maxWidth: sizes.sheetWidth,
         paddingHorizontal: spacing.lg,
-        paddingVertical: spacing.sm + 1,
-        borderRadius: radii.sheet,
+        paddingVertical: spacing.sm + 2,
+        borderRadius: radii.card,
         borderWidth: 1,
         textAlign: 'center',
     },

@@ -1,8 +1,9 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, View} from 'react-native';
+import {useAnimatedTarget} from 'app/hooks/animatedValues';
 import {applyOpacity, useTheme} from 'app/theme';
-import {DURATIONS_MS, useAnimatedTarget} from './animation';
+import {DURATIONS_MS} from './animation';
 import {Legend} from './Legend';
 import {unitStyles} from './unitStyles';
 import {useIsLampLit} from './useFrame';

@@ -1,13 +1,13 @@
 import {Animated, Pressable, StyleSheet, View} from 'react-native';
 import {Icon, Text, TextButton} from 'app/components';
 import {useAnnouncement} from 'app/hooks/useAnnouncement';
-import {useTransitionValue} from 'app/hooks/useTransitionValue';
+import {useFadeIn} from 'app/hooks/animatedValues';
 import {applyOpacity, opacities, radii, sizes, spacing, useTheme} from 'app/theme';
 
 /** Draws a result of `useBanner`. Its text leads to `details` where the banner has them, and otherwise to its action. */
 export function Banner({banner: {title, message, icon, color, action, details}}) {
     const {colors} = useTheme();
-    const opacity = useTransitionValue(1, {initialValue: 0, durationMs: 200});
+    const opacity = useFadeIn(200);
     useAnnouncement(title);
 
     return (

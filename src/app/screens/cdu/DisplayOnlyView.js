@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {IconButton, TextButton} from 'app/components';
+import {TextButton} from 'app/components';
 import {useBackButton} from 'app/hooks/useBackButton';
 import {useWindowClass} from 'app/hooks/useWindowClass';
 import {RecordingPill} from 'app/screens/media/RecordingPill';
@@ -22,18 +22,12 @@ export function DisplayOnlyView({isShown}) {
         <View style={[styles.view, isLandscape && styles.landscapeView]}>
             <UnitDeck arrangement={hasLineSelectKeys ? 'lineSelect' : 'display'} />
             <View style={[styles.controls, !isLandscape && styles.portraitControls]}>
-                {isLandscape ? (
-                    <IconButton
-                        testID="exit-display-only"
-                        icon="fullscreen-exit"
-                        color="accent"
-                        isFilled
-                        label={t('cdu.exitDisplayOnly')}
-                        onPress={exitDisplayOnly}
-                    />
-                ) : (
-                    <TextButton testID="exit-display-only" label={t('cdu.exitDisplayOnly')} onPress={exitDisplayOnly} />
-                )}
+                <TextButton
+                    testID="exit-display-only"
+                    label={t(isLandscape ? 'cdu.exit' : 'cdu.menu.exitDisplayOnly')}
+                    spokenLabel={t('cdu.menu.exitDisplayOnly')}
+                    onPress={exitDisplayOnly}
+                />
                 <RecordingPill />
             </View>
         </View>

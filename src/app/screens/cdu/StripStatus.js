@@ -1,7 +1,7 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {Text} from 'app/components';
-import {useAnnouncement} from 'app/hooks/useAnnouncement';
 import {useWindowClass} from 'app/hooks/useWindowClass';
 import {COLOR_BY_LINK_STATE} from 'app/screens/linkStateColors';
 import {selectLinkState} from 'app/stores/connectionStore';
@@ -9,6 +9,10 @@ import {useCockpit, useConnection, useCurrentHost} from 'app/stores/hooks';
 import {getAircraftName} from 'app/strings/aircraftName';
 import {joinDetails} from 'app/strings/joinDetails';
 import {applyOpacity, BAR_MAX_FONT_SCALE, opacities, radii, spacing, useTheme} from 'app/theme';
+
+// Mean widths of a character, from which the strip decides what to leave out rather than cut a word.
+const NAME_CHARACTER_WIDTH = 7.8;
+const STATUS_CHARACTER_WIDTH = 5.7;
 
 function useLinkDetail(linkState, host) {
     const {t} = useTranslation();
@@ -23,24 +27,25 @@ function useLinkDetail(linkState, host) {
     return t(`cdu.linkDetails.${linkState}`, {name: host?.name, seconds: silenceS});
 }
 
-/** The aircraft and the link state. A `banner` that has no room of its own replaces the second line while the link is healthy. */
+/** The aircraft and the link state. A `banner` that has no room of its own replaces the second line, unless that would hide a link problem. */
 export function StripStatus({banner}) {
     const {t} = useTranslation();
     const {colors} = useTheme();
     const host = useCurrentHost();
-    const aircraftName = useCockpit(({aircraft}) => getAircraftName(aircraft));
+    const [textWidth, setTextWidth] = useState(Infinity);
+    const aircraftName = useCockpit(({aircraft}) => getAircraftName(aircraft, textWidth / NAME_CHARACTER_WIDTH));
     const linkState = useConnection(selectLinkState);
     const linkDetail = useLinkDetail(linkState, host);
     const stateColor = COLOR_BY_LINK_STATE[linkState];
     const stateLabel = t(`common.linkStates.${linkState}`);
-    const shownBanner = linkState === 'connected' || linkState === 'permissionDenied' ? banner : null;
+    const shownBanner = linkState === 'connected' || banner?.isAboutLink ? banner : null;
     const [label, labelColor, detail] = shownBanner ? [shownBanner.title, shownBanner.color, shownBanner.action.label] : [stateLabel, stateColor, linkDetail];
-    useAnnouncement(stateLabel);
+    const hasRoomForDetail = detail !== '' && joinDetails(label, detail).length * STATUS_CHARACTER_WIDTH <= textWidth;
 
     const content = (
         <>
             <View style={[styles.dot, {backgroundColor: colors[stateColor], boxShadow: `0 0 6px ${applyOpacity(colors[stateColor], 0.6)}`}]} />
-            <View style={styles.texts}>
+            <View style={styles.texts} onLayout={({nativeEvent}) => setTextWidth(nativeEvent.layout.width)}>
                 <Text testID="strip-aircraft" variant="strong" numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
                     {aircraftName ?? host?.name}
                 </Text>
@@ -48,7 +53,7 @@ export function StripStatus({banner}) {
                     <Text variant="caption" color={labelColor} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
                         {label}
                     </Text>
-                    {detail && ` · ${detail}`}
+                    {hasRoomForDetail && ` · ${detail}`}
                 </Text>
             </View>
         </>
@@ -68,6 +73,6 @@ export function StripStatus({banner}) {
 const styles = StyleSheet.create({
     status: {flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
     dot: {width: 8, height: 8, borderRadius: radii.pill},
-    texts: {flex: 1},
+    texts: {flex: 1, paddingRight: 2},
     pressed: {opacity: opacities.pressed},
 });

@@ -1,7 +1,7 @@
 import {useCallback, useState} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 import {getUnitBoxes} from 'core/cockpit/unitBoxes';
-import {useTransitionValue} from 'app/hooks/useTransitionValue';
+import {useAnimatedMotion} from 'app/hooks/animatedValues';
 import {useWindowClass} from 'app/hooks/useWindowClass';
 import {CameraOverlay} from 'app/screens/media/CameraOverlay';
 import {useAppModel, useCockpit, useMedia} from 'app/stores/hooks';
@@ -14,10 +14,13 @@ function UnitRow({width, height, arrangement}) {
     const selectedPosition = useCockpit((cockpit) => cockpit.selectedPosition);
     const isCameraShown = useMedia((media) => media.isCameraShown);
 
-    const boxes = getUnitBoxes({width, height, unitCount: units.length, isTablet: services.device.isTablet, isLandscape, hasKeypad: arrangement === 'full'});
+    const boxes = getUnitBoxes({width, height, unitCount: units.length, isTablet: services.device.isTablet, isLandscape, arrangement});
     const selectedIndex = units.findIndex((unit) => unit.position === selectedPosition);
     const isPaged = !boxes.isSideBySide && units.length > 1;
-    const pageOffset = useTransitionValue(isPaged ? -selectedIndex : 0, {durationMs: 240, isMotion: true});
+    const pageOffset = useAnimatedMotion(isPaged ? -selectedIndex : 0, 240);
+
+    const unitProps = {width: boxes.unitWidth, height: boxes.unitHeight, arrangement};
+    const getSlotStyle = (index) => [styles.slot, {left: boxes.left + index * boxes.stride, top: boxes.top, width: boxes.unitWidth, height: boxes.unitHeight}];
 
     const showAdjacentUnit = useCallback(
         (position, direction) => {
@@ -33,12 +36,10 @@ function UnitRow({width, height, arrangement}) {
         <Animated.View
             style={{height, width: boxes.left + boxes.stride * units.length, transform: [{translateX: Animated.multiply(pageOffset, boxes.stride)}]}}>
             {units.map((unit, index) => (
-                <View key={unit.position} aria-hidden={isPaged && index !== selectedIndex} style={[styles.slot, {left: boxes.left + index * boxes.stride}]}>
+                <View key={index} collapsable={false} aria-hidden={isPaged && index !== selectedIndex} style={getSlotStyle(index)}>
                     <ConnectedUnit
                         unit={unit}
-                        width={boxes.unitWidth}
-                        height={height}
-                        arrangement={arrangement}
+                        {...unitProps}
                         pageIndex={index}
                         pageCount={isPaged ? units.length : 1}
                         isSelected={boxes.isSideBySide && index === selectedIndex}
@@ -47,8 +48,8 @@ function UnitRow({width, height, arrangement}) {
                 </View>
             ))}
             {isCameraShown && (
-                <View style={[styles.slot, styles.overlaySlot, {left: boxes.left + selectedIndex * boxes.stride, width: boxes.unitWidth, height}]}>
-                    <CameraOverlay layout={units[selectedIndex].layout} width={boxes.unitWidth} height={height} arrangement={arrangement} />
+                <View style={[getSlotStyle(selectedIndex), styles.overlaySlot]}>
+                    <CameraOverlay layout={units[selectedIndex].layout} {...unitProps} />
                 </View>
             )}
         </Animated.View>
@@ -75,6 +76,6 @@ export function UnitDeck({arrangement}) {
 
 const styles = StyleSheet.create({
     deck: {flex: 1, overflow: 'hidden'},
-    slot: {position: 'absolute', top: 0},
+    slot: {position: 'absolute'},
     overlaySlot: {pointerEvents: 'box-none'},
 });

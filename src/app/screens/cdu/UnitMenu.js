@@ -1,17 +1,19 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Animated, Platform, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {getNextPosition} from 'core/cockpit/units';
 import {clamp} from 'core/layouts/rect';
 import {Backdrop, Icon, ListCard, ListRow, Text} from 'app/components';
 import {useReduceMotion} from 'app/hooks/useReduceMotion';
-import {useTransitionValue} from 'app/hooks/useTransitionValue';
+import {useFadeIn} from 'app/hooks/animatedValues';
 import {useAppModel, useCockpit, useMedia, usePreference} from 'app/stores/hooks';
 import {radii, sizes, spacing, useTheme} from 'app/theme';
 
 const MENU_WIDTH = 264;
 const ANCHOR_RADIUS = 20;
+// VoiceOver has no trait for a menu item.
+const ITEM_ROLE = Platform.OS === 'ios' ? 'button' : 'menuitem';
 
 function useMenuItems(navigation, position) {
     const {t} = useTranslation();
@@ -57,7 +59,7 @@ export function UnitMenu({navigation, route}) {
     const insets = useSafeAreaInsets();
     const items = useMenuItems(navigation, position);
     const [menuHeight, setMenuHeight] = useState(items.length * sizes.button);
-    const opacity = useTransitionValue(1, {initialValue: 0, durationMs: 140});
+    const opacity = useFadeIn(140);
     const scale = opacity.interpolate({inputRange: [0, 1], outputRange: [useReduceMotion() ? 1 : 0.96, 1]});
     useEffect(() => triggerHaptic('key'), [triggerHaptic]);
 
@@ -84,7 +86,7 @@ export function UnitMenu({navigation, route}) {
                         {items.map(({name, icon, color = 'text', value, onPress}) => (
                             <ListRow
                                 key={name}
-                                role="menuitem"
+                                role={ITEM_ROLE}
                                 leading={<Icon name={icon} color={color} />}
                                 title={t(`cdu.menu.${name}`)}
                                 trailing={

@@ -1,7 +1,8 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {Animated, Easing, StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Path} from 'react-native-svg';
 import {Icon} from 'app/components';
+import {useAnimatedValue} from 'app/hooks/animatedValues';
 import {useReduceMotion} from 'app/hooks/useReduceMotion';
 import {useTheme} from 'app/theme';
 
@@ -25,7 +26,7 @@ const TICKS_PATH = Array.from({length: 36}, (_, index) => {
 const ARC_PATH = `M${getPoint(OUTER_RADIUS, 0)}A${OUTER_RADIUS},${OUTER_RADIUS} 0 0 1 ${getPoint(OUTER_RADIUS, 60)}`;
 
 function useRotation() {
-    const [progress] = useState(() => new Animated.Value(0));
+    const progress = useAnimatedValue(0);
     const isReduceMotionEnabled = useReduceMotion();
 
     useEffect(() => {

@@ -31,8 +31,11 @@ function RouteHeader() {
     );
 }
 
-/** Replaces the keypad of `unit` with keyboard entry or the pasted route. Beside the on-screen keyboard it takes as little room as it can. */
-export function EntryPanel({unit}) {
+/**
+ * Replaces the keypad of `unit` with keyboard entry or the pasted route. Beside the on-screen keyboard it takes as little
+ * room as it can. `onClose` is given while the top strip, which has the usual close button, is hidden.
+ */
+export function EntryPanel({unit, onClose}) {
     const {t} = useTranslation();
     const {isPhoneLandscape, isShort, isLarge} = useWindowClass();
     const isKeyboardVisible = useIsKeyboardVisible();
@@ -55,6 +58,14 @@ export function EntryPanel({unit}) {
                 {isRouteMode ? <RouteHeader /> : <KeyboardCapture position={unit.position} onType={entry.typeText} />}
             </View>
             {!isCramped && <PageKeys unit={unit} entry={entry} />}
+            {onClose && (
+                <View style={styles.header}>
+                    <Text variant="caption" color="textSecondary" style={styles.hint}>
+                        {t('entry.rotateHint')}
+                    </Text>
+                    <IconButton icon="keyboard-close-outline" color="accent" label={t('entry.close')} onPress={onClose} />
+                </View>
+            )}
             {entry.error && <StatusMessage text={entry.error} />}
             {isRouteMode && <RouteChips layout={unit.layout} entry={entry} />}
         </View>

@@ -2,9 +2,9 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {clamp} from 'core/layouts/rect';
 import {INPUT_TIMEOUT_MS} from 'core/protocol/constants';
-import {useReduceMotion} from 'app/hooks/useReduceMotion';
+import {useAnimatedMotion} from 'app/hooks/animatedValues';
 import {ADJUST_ACTIONS, getAdjustStep} from '../adjustActions';
-import {DURATIONS_MS, useAnimatedTarget} from '../animation';
+import {DURATIONS_MS} from '../animation';
 
 /** Hides a knob's tappable labels from screen readers, which adjust the knob itself. */
 export const POINTER_ONLY_PROPS = {accessible: false, 'aria-hidden': true, tabIndex: -1};
@@ -65,11 +65,10 @@ export function useKnob({knobId, knobPositions, initialIndex, reportedIndex, nam
         turnTo(targetIndex);
     }
 
-    const reducesMotion = useReduceMotion();
     return {
         index,
         state,
-        animatedIndex: useAnimatedTarget(index, reducesMotion ? 0 : DURATIONS_MS.detent),
+        animatedIndex: useAnimatedMotion(index, DURATIONS_MS.detent),
         turnTo,
         selectIndex,
         /** Returns the index at which the drag starts. */

@@ -1,8 +1,9 @@
 import {useMemo} from 'react';
 import {Animated} from 'react-native';
 import {POSITIONS} from 'core/protocol/constants';
+import {useAnimatedTarget} from 'app/hooks/animatedValues';
 import {useReduceMotion} from 'app/hooks/useReduceMotion';
-import {DURATIONS_MS, interpolateFade, useAnimatedTarget, useChangeTransition} from '../animation';
+import {DURATIONS_MS, interpolateFade, useChangeTransition} from '../animation';
 import {unitStyles} from '../unitStyles';
 
 const FRAME_OPACITIES = {connected: 1, connecting: 0.45, stale: 0.45, lost: 0.35, noNetwork: 0.35, permissionDenied: 0.35};

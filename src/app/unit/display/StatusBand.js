@@ -55,7 +55,6 @@ export function StatusBand({geometry, isGreen, linkState, hostName, hasInputFail
             <View
                 accessible
                 role="alert"
-                aria-live="polite"
                 style={[
                     unitStyles.overlay,
                     unitStyles.row,

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, View} from 'react-native';
+import {useAnimatedTarget} from 'app/hooks/animatedValues';
 import {applyOpacity, radii, useTheme} from 'app/theme';
 import {ADJUST_ACTIONS, getAdjustStep} from '../adjustActions';
-import {DURATIONS_MS, useAnimatedTarget} from '../animation';
+import {DURATIONS_MS} from '../animation';
 import {Legend, LegendIcon} from '../Legend';
 import {stateStyles, unitStyles} from '../unitStyles';
 import {useIsLampLit} from '../useFrame';

@@ -1,8 +1,9 @@
 import {useCallback, useLayoutEffect} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
+import {startAnimation, useAnimatedValue} from 'app/hooks/animatedValues';
 import {applyOpacity, radii, useTheme} from 'app/theme';
-import {DURATIONS_MS, startAnimation, useAnimatedValue} from '../animation';
+import {DURATIONS_MS} from '../animation';
 import {createGradientStyle, unitStyles} from '../unitStyles';
 
 const TRAVEL = 1.5;
@@ -38,6 +39,7 @@ export function Keycap({cell, scale, gradient, pressStore, highlightsTaps, child
     const borderRadius = key.shape === 'round' ? capRect.width / 2 : Math.min(radii.keycap * scale + capRect.height / 40, capRect.height / 4);
     return (
         <View
+            collapsable={false}
             style={[
                 unitStyles.absolute,
                 unitStyles.centered,

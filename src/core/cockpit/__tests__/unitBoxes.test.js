@@ -1,9 +1,9 @@
 import {getUnitBoxes} from '../unitBoxes';
 
-const TABLET_LANDSCAPE = {width: 1180, height: 690, isTablet: true, isLandscape: true, hasKeypad: true};
+const TABLET_LANDSCAPE = {width: 1180, height: 690, isTablet: true, isLandscape: true, arrangement: 'full'};
 
 test('shares a landscape tablet between three units', () => {
-    expect(getUnitBoxes({...TABLET_LANDSCAPE, unitCount: 3})).toEqual({isSideBySide: true, unitWidth: 390, stride: 395, left: 0});
+    expect(getUnitBoxes({...TABLET_LANDSCAPE, unitCount: 3})).toEqual({isSideBySide: true, unitWidth: 390, unitHeight: 690, stride: 395, left: 0, top: 0});
 });
 
 test('limits the width of two units and centres them', () => {
@@ -20,4 +20,10 @@ test('pages the units of a narrow tablet window', () => {
 
 test('centres one unit on a tablet in portrait', () => {
     expect(getUnitBoxes({...TABLET_LANDSCAPE, width: 820, height: 1000, isLandscape: false, unitCount: 1})).toMatchObject({unitWidth: 720, left: 50});
+});
+
+test('centres a unit without a keypad in a tall area', () => {
+    const phonePortrait = {width: 400, height: 764, isTablet: false, isLandscape: false, unitCount: 1};
+
+    expect(getUnitBoxes({...phonePortrait, arrangement: 'display'})).toMatchObject({unitWidth: 400, unitHeight: 568, top: 98});
 });
