@@ -1,4 +1,4 @@
-import {finalize, ignoreElements, interval, map, merge, startWith, Subject, switchMap, take, takeWhile, tap} from 'rxjs';
+import {finalize, ignoreElements, interval, map, merge, startWith, Subject, switchMap, take, takeWhile, tap, timer} from 'rxjs';
 import {PROTOCOL_VERSION} from 'core/protocol/constants';
 import {createFrameAssembler} from 'core/protocol/frameAssembler';
 import {createHighWaterMark} from 'core/protocol/highWaterMark';
@@ -9,6 +9,7 @@ import {observeSocket} from './observeSocket';
 import {createPluginClock} from './pluginClock';
 
 const HEARTBEAT_INTERVAL_MS = 1000;
+const FIRST_PING_DELAY_MS = 500;
 const HANDSHAKE_RETRY_INTERVAL_MS = 100;
 const MAX_HANDSHAKE_RETRY_COUNT = 6;
 
@@ -172,7 +173,8 @@ export function createSession({udp, scheduler, clock, endpoint, engine, subscrip
         return merge(
             socket.datagrams$.pipe(map(handleDatagram)),
             merge(handshakes$, heartbeats$).pipe(map(sendSubscriptions)),
-            heartbeats$.pipe(startWith(0), map(sendPing)),
+            // A ping at the start would time the first render of the unit instead of the network.
+            timer(FIRST_PING_DELAY_MS, HEARTBEAT_INTERVAL_MS, scheduler).pipe(map(sendPing)),
         );
     }
 
