@@ -35,7 +35,7 @@ export function detectAircraft(profiles, {aircraftKey = null, usesDefaultFms = t
 }
 
 /** Returns the part of an aircraft key that means something to a pilot: `DH8D` for `ICAO:DH8D`. */
-export function getAircraftCode(aircraftKey) {
+function getAircraftCode(aircraftKey) {
     return aircraftKey.startsWith(UNKNOWN_AIRCRAFT_PREFIX) ? aircraftKey.slice(UNKNOWN_AIRCRAFT_PREFIX.length) : aircraftKey;
 }
 

@@ -1,7 +1,7 @@
 import {SELECTOR_POSITIONS} from 'core/protocol/constants';
 import {clamp, createRect} from './rect';
 
-export const DETENT_DEGREES = 37;
+const DETENT_DEGREES = 37;
 const MIDDLE_INDEX = (SELECTOR_POSITIONS.length - 1) / 2;
 /** The finger passes the midpoint between two detents by this share of a detent before the knob moves, so a resting finger sends nothing. */
 const HYSTERESIS = 0.1;

@@ -1,7 +1,7 @@
 import {catchError, concat, defer, exhaustMap, filter, map, merge, of, race, switchMap, take, timer} from 'rxjs';
 
-export const MAX_RECORDING_MS = 30 * 60 * 1000;
-export const MIN_FREE_STORAGE_BYTES = 200 * 1000 * 1000;
+const MAX_RECORDING_MS = 30 * 60 * 1000;
+const MIN_FREE_STORAGE_BYTES = 200 * 1000 * 1000;
 
 const STORAGE_CHECK_INTERVAL_MS = 5000;
 

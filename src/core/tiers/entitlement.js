@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import {createRecordSchema} from 'core/storage/storedDocument';
 import {TIERS} from './tiers';
 
-export const OFFLINE_GRACE_MS = 30 * 24 * 60 * 60 * 1000;
+const OFFLINE_GRACE_MS = 30 * 24 * 60 * 60 * 1000;
 
 const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 
