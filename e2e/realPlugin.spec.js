@@ -96,12 +96,15 @@ test('enters a pasted 40-waypoint route at 10 % packet loss', async ({app, page,
     await page.getByTestId('route-input').fill(`n0450f350 ${WAYPOINTS.join('/N0450F370 dct\n').toLowerCase()}`);
     await app.getButton('Use route').tap();
 
-    for (const index of WAYPOINTS.keys()) {
+    const expectedCommands = [];
+    for (const [index, waypoint] of WAYPOINTS.entries()) {
         await page.getByTestId(`route-chip-${index}`).tap();
         await app.tapKeys(['L1']);
+        expectedCommands.push(...getTypingCommands(waypoint), 'sim/FMS/ls_1l');
+        await expect.poll(() => plugin.commands.length).toBeGreaterThanOrEqual(expectedCommands.length);
     }
 
     expect(WAYPOINTS).toHaveLength(40);
-    await expect.poll(() => getCommandNames(plugin)).toEqual(WAYPOINTS.flatMap((waypoint) => [...getTypingCommands(waypoint), 'sim/FMS/ls_1l']));
+    expect(getCommandNames(plugin)).toEqual(expectedCommands);
     await proxy.close();
 });

@@ -9,11 +9,11 @@ test('600 keys through bad Wi-Fi reach the real plugin once and in order, and ea
     expect(displayDelaysMs).toHaveLength(600);
 });
 
-test.each(['modern', 'legacy'])('the %s engine types 300 keys into an aircraft with dataref keys at 20 fps', async (engine) => {
+test.each(['modern', 'legacy'])('the %s engine types 12 full scratchpads into an aircraft with dataref keys at 20 fps', async (engine) => {
     const fps = 20;
     const cockpit = createVirtualCockpit({engine});
     const plugin = await attachSteppedPlugin(cockpit, {aircraftKey: 'B757_FLIGHTFACTOR', fps});
-    const keyIds = Array.from({length: 300}, (_, index) => 'ALLO'[index % 4]);
+    const runs = new Array(12).fill([...'ALLO'.repeat(6)]);
     async function runSeconds(durationS) {
         for (let index = 0; index < durationS * fps; index++) {
             await plugin.runFrame();
@@ -22,12 +22,15 @@ test.each(['modern', 'legacy'])('the %s engine types 300 keys into an aircraft w
     try {
         cockpit.link.connect({...HOST_ENDPOINT, installationId: null});
         await runSeconds(1);
-        cockpit.link.typeKeys({position: 'pilot', keyIds});
-        await runSeconds(32);
+        for (const keyIds of runs) {
+            cockpit.link.typeKeys({position: 'pilot', keyIds});
+            await runSeconds(2.5);
+        }
+        await runSeconds(1);
     } finally {
         await plugin.close();
     }
-    expect(plugin.datarefWrites.filter(({value}) => value === 1).map(({name}) => name.at(-1))).toEqual(keyIds);
+    expect(plugin.datarefWrites.filter(({value}) => value === 1).map(({name}) => name.at(-1))).toEqual(runs.flat());
 });
 
 test('a 12-hour flight with aircraft changes and reconnects leaves memory, timers and sockets flat', async () => {

@@ -1,17 +1,17 @@
 import {interval} from 'rxjs';
+import {INPUT_TIMEOUT_MS} from 'core/protocol/constants';
 import {createInputStream} from './inputStream';
 
 // A dataref key takes two simulator frames, and X-Plane runs in real time down to 20 fps.
 const TYPING_INTERVAL_MS = 100;
-const TYPING_WINDOW_SIZE = 4;
 
-export const MAX_UNACKNOWLEDGED_COUNT = 128;
-export const MAX_BACKLOG_LENGTH = 1024;
+export const MAX_PENDING_COUNT = 128;
 
 const isRelease = (input) => input.action === 'release';
 
 /**
- * All input of one socket, in call order. Input is sent at once, unless a paced run of `typeKeys` is ahead of it.
+ * All input of one socket, in call order. Version 2 input is sent at once, and the plugin's acknowledgements pace it.
+ * Version 1 has none, so a run of `typeKeys` waits in a backlog that is paced here, and later input waits behind it.
  *
  * @param isAcknowledged Returns true when input uses version 2.
  * @param sendText Returns false when there is no open socket.
@@ -63,16 +63,12 @@ export function createInputQueue({scheduler, clock, sendText, isAcknowledged, ge
     function sendNextTypedInput() {
         if (backlog.length === 0) {
             stopTyping();
-        } else if (stream.getUnacknowledgedCount() < TYPING_WINDOW_SIZE) {
+        } else {
             sendInput(backlog.shift());
         }
     }
 
     function appendToBacklog(inputs) {
-        if (backlog.length + inputs.length > MAX_BACKLOG_LENGTH) {
-            onDiscard();
-            return;
-        }
         backlog.push(...inputs);
         if (typingTimer === null) {
             typingTimer = interval(TYPING_INTERVAL_MS, scheduler).subscribe(sendNextTypedInput);
@@ -80,13 +76,21 @@ export function createInputQueue({scheduler, clock, sendText, isAcknowledged, ge
         }
     }
 
-    function submitInput(input) {
-        if (backlog.length === 0 && stream.getUnacknowledgedCount() < MAX_UNACKNOWLEDGED_COUNT) {
-            sendInput(input);
+    function submitInputs(inputs, {isPaced = false} = {}) {
+        const isFull = stream.getUnacknowledgedCount() + backlog.length + inputs.length > MAX_PENDING_COUNT;
+        // An EXEC must not fire long after it was pressed.
+        const wouldStartLate = backlog.length * TYPING_INTERVAL_MS > INPUT_TIMEOUT_MS;
+        if (isFull || wouldStartLate) {
+            backlog.push(...inputs);
+            discardInput();
+        } else if (isPaced || backlog.length > 0) {
+            appendToBacklog(inputs);
         } else {
-            appendToBacklog([input]);
+            inputs.forEach(sendInput);
         }
     }
+
+    const submitInput = (input) => submitInputs([input]);
 
     return {
         pressKey({position, keyId, isHoldable}) {
@@ -102,7 +106,10 @@ export function createInputQueue({scheduler, clock, sendText, isAcknowledged, ge
             }
         },
         turnKnob: ({position, knobId, knobPosition, stepCount}) => submitInput({t: 'knob', pos: position, k: knobId, knobPosition, stepCount}),
-        typeKeys: ({position, keyIds}) => appendToBacklog(keyIds.map((keyId) => ({t: 'key', pos: position, k: keyId}))),
+        typeKeys({position, keyIds}) {
+            const inputs = keyIds.map((keyId) => ({t: 'key', pos: position, k: keyId}));
+            submitInputs(inputs, {isPaced: !isAcknowledged()});
+        },
         handleAck: (ack) => stream.handleAck(ack),
         sendWaitingInput: () => stream.sendWaitingInput(),
         discardInput,

@@ -134,7 +134,7 @@ export function createSimulatorLink({udp, network, isForeground$, scheduler}) {
         releaseKey: (key) => host$.value?.getInputQueue()?.releaseKey(key),
         /** `{position, knobId, knobPosition, stepCount}`, once for each detent. */
         turnKnob: (step) => requireInputQueue()?.turnKnob(step),
-        /** `{position, keyIds}`: a paced run of taps. Later input waits behind it. */
+        /** `{position, keyIds}`: a run of taps, in order with all other input. */
         typeKeys: (run) => requireInputQueue()?.typeKeys(run),
 
         /** 'available' | 'noNetwork' | 'permissionDenied' */

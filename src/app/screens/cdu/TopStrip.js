@@ -15,6 +15,7 @@ const RECORDING_PILL_WIDTH = 76;
 function PositionSwitch({positions, isAbbreviated}) {
     const {t} = useTranslation();
     const {preferencesStore} = useAppModel();
+    const {isLarge} = useWindowClass();
     const selectedPosition = useCockpit((cockpit) => cockpit.selectedPosition);
     const options = positions.map((position) => ({
         value: position,
@@ -29,7 +30,7 @@ function PositionSwitch({positions, isAbbreviated}) {
             options={options}
             value={selectedPosition}
             onChange={(lastPosition) => preferencesStore.setState({lastPosition})}
-            isDense={isAbbreviated || positions.length > 2}
+            isDense={isAbbreviated || (positions.length > 2 && !isLarge)}
         />
     );
 }
