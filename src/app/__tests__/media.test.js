@@ -119,6 +119,16 @@ describe('recording', () => {
         expect(screen.getByTestId('media-duration')).toHaveTextContent('00:12');
     });
 
+    test('can be stopped after a disconnect', async () => {
+        const app = await renderAfterMenuItem('Start recording');
+        await app.pressTestId('tab-connection');
+        await app.press('Disconnect');
+
+        await app.pressTestId('recording-pill');
+
+        expect(screen.getByTestId('media-preview')).toBeOnTheScreen();
+    });
+
     test('stops at 30 minutes and keeps the video', async () => {
         const app = await renderAfterMenuItem('Start recording');
 

@@ -8,8 +8,10 @@ import {useWindowClass} from 'app/hooks/useWindowClass';
 import {CduScreen} from 'app/screens/cdu/CduScreen';
 import {ConnectionScreen} from 'app/screens/connection/ConnectionScreen';
 import {DiscoveryScreen} from 'app/screens/discovery/DiscoveryScreen';
+import {RecordingPill} from 'app/screens/media/RecordingPill';
 import {SettingsScreen} from 'app/screens/settings/SettingsScreen';
 import {useConnection, useMedia, usePreferences} from 'app/stores/hooks';
+import {spacing} from 'app/theme';
 import {TabBar} from './TabBar';
 
 /** Hosts the three tabs. The route's `tab` parameter selects one, and the CDU tab shows Discovery until a simulator is chosen. */
@@ -51,6 +53,11 @@ export function TabsScreen({navigation, route}) {
                 {selectedTab === 'cdu' && !hasHost && <DiscoveryScreen />}
                 {selectedTab === 'connection' && <ConnectionScreen />}
                 {selectedTab === 'settings' && <SettingsScreen />}
+                {!isUnitShown && (
+                    <View style={styles.recordingPill}>
+                        <RecordingPill />
+                    </View>
+                )}
             </View>
             {!isDisplayOnly && !hasTabsInStrip && !isKeyboardVisible && <TabBar selectedTab={selectedTab} onSelect={selectTab} />}
         </Screen>
@@ -60,4 +67,5 @@ export function TabsScreen({navigation, route}) {
 const styles = StyleSheet.create({
     fill: {flex: 1},
     hidden: {display: 'none'},
+    recordingPill: {position: 'absolute', top: spacing.xs, right: spacing.lg},
 });

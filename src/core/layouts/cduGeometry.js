@@ -7,7 +7,7 @@ const GLASS_WIDTH_SHARE = 0.79;
 const GLASS_PADDING = 4;
 const BLOCK_CHROME_HEIGHT = 39;
 const STRIP_HEIGHT = 24;
-const MIN_STRIP_WIDTH = 300;
+const MIN_STRIP_WIDTH = 280;
 const LAMP = {minWidth: 36, widthPerCharacter: 8.4, height: 14, gap: 4};
 const LINE_SELECT_REACH_CELLS = 3;
 

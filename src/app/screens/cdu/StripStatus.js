@@ -53,14 +53,19 @@ export function StripStatus({banner}) {
                     <Text variant="caption" color={labelColor} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
                         {label}
                     </Text>
-                    {hasRoomForDetail && ` · ${detail}`}
+                    {hasRoomForDetail ? ` · ${detail}` : shownBanner && ' ›'}
                 </Text>
             </View>
         </>
     );
 
     return shownBanner ? (
-        <Pressable testID="banner" role="button" onPress={shownBanner.action.onPress} style={({pressed}) => [styles.status, pressed && styles.pressed]}>
+        <Pressable
+            testID="banner"
+            role="button"
+            accessibilityHint={shownBanner.action.label}
+            onPress={shownBanner.action.onPress}
+            style={({pressed}) => [styles.status, pressed && styles.pressed]}>
             {content}
         </Pressable>
     ) : (

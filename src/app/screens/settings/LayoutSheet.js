@@ -3,11 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {getLayout, LAYOUT_IDS} from 'core/layouts';
 import {Icon, ListCard, OptionRow, Sheet, VerticalGradient} from 'app/components';
 import {usePreference} from 'app/stores/hooks';
-import {radii, useTheme} from 'app/theme';
+import {radii, themes, useTheme} from 'app/theme';
 
 function PanelSwatch({layoutId}) {
-    const {colors, unit} = useTheme();
-    const [top, bottom] = unit.panels[getLayout(layoutId).palette];
+    const {colors} = useTheme();
+    // The darkened panels of the other presets would all look alike at this size.
+    const [top, bottom] = themes.standard.unit.panels[getLayout(layoutId).palette];
     return (
         <View style={[styles.swatch, {borderColor: colors.border}]}>
             <VerticalGradient top={top} bottom={bottom} />
