@@ -1,7 +1,8 @@
-import {ActivityIndicator, Pressable, StyleSheet} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {applyOpacity, opacities, radii, sizes, spacing, useTheme} from 'app/theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {Touchable} from './Touchable';
 
 function getVariantColors(variant, colors) {
     return {
@@ -17,20 +18,20 @@ export function Button({label, icon, onPress, variant = 'primary', isDisabled = 
     const {backgroundColor, labelColor} = getVariantColors(variant, colors);
 
     return (
-        <Pressable
+        <Touchable
             testID={testID}
-            role="button"
             aria-label={label}
             aria-busy={isBusy}
+            isDisabled={isDisabled}
             disabled={isDisabled || isBusy}
             onPress={onPress}
-            style={({pressed}) => [styles.button, {backgroundColor}, pressed && styles.pressed, isDisabled && styles.disabled, style]}>
+            style={[styles.button, {backgroundColor}, style]}>
             {isBusy && <ActivityIndicator color={colors[labelColor]} />}
             {icon && !isBusy && <Icon name={icon} size={18} color={labelColor} />}
             <Text variant="button" color={labelColor} style={styles.label}>
                 {label}
             </Text>
-        </Pressable>
+        </Touchable>
     );
 }
 
@@ -46,6 +47,4 @@ const styles = StyleSheet.create({
         borderRadius: radii.control,
     },
     label: {flexShrink: 1, textAlign: 'center'},
-    pressed: {opacity: opacities.pressed},
-    disabled: {opacity: opacities.disabled},
 });

@@ -1,6 +1,7 @@
-import {Pressable, StyleSheet, View} from 'react-native';
-import {BAR_MAX_FONT_SCALE, opacities, radii, sizes, spacing, useTheme} from 'app/theme';
+import {StyleSheet, View} from 'react-native';
+import {BAR_MAX_FONT_SCALE, radii, sizes, spacing, useTheme} from 'app/theme';
 import {Text} from './Text';
+import {Touchable} from './Touchable';
 
 /** A pill of exclusive `options`, each `{value, label, spokenLabel?, testID?}`. `label` names the group for screen readers. */
 export function SegmentedControl({label, options, value, onChange, isDense = false}) {
@@ -12,20 +13,20 @@ export function SegmentedControl({label, options, value, onChange, isDense = fal
             {options.map((option) => {
                 const isSelected = option.value === value;
                 return (
-                    <Pressable
+                    <Touchable
                         key={option.value}
                         testID={option.testID}
                         role="radio"
                         aria-label={option.spokenLabel ?? option.label}
                         aria-checked={isSelected}
                         onPress={() => onChange(option.value)}
-                        style={({pressed}) => [styles.hitArea, pressed && styles.pressed]}>
+                        style={styles.hitArea}>
                         <View style={[styles.segment, isDense && styles.denseSegment, isSelected && {backgroundColor: colors.accent}]}>
                             <Text variant="label" color={isSelected ? 'onAccent' : 'textSecondary'} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
                                 {option.label}
                             </Text>
                         </View>
-                    </Pressable>
+                    </Touchable>
                 );
             })}
         </View>
@@ -38,5 +39,4 @@ const styles = StyleSheet.create({
     hitArea: {height: sizes.touchTarget, justifyContent: 'center'},
     segment: {height: 28, minWidth: sizes.touchTarget, paddingHorizontal: spacing.md, borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center'},
     denseSegment: {paddingHorizontal: 6},
-    pressed: {opacity: opacities.pressed},
 });

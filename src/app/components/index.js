@@ -21,4 +21,4 @@ export * from './Text';
 export * from './TextButton';
 export * from './TextField';
 export * from './ToggleRow';
-export * from './VerticalGradient';
+export * from './Touchable';

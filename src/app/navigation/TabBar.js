@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Platform, Pressable, StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'app/components';
+import {Platform, StyleSheet, View} from 'react-native';
+import {Icon, Text, Touchable} from 'app/components';
 import {useWindowClass} from 'app/hooks/useWindowClass';
 import {applyOpacity, BAR_MAX_FONT_SCALE, opacities, radii, sizes, spacing, useTheme} from 'app/theme';
 
@@ -25,14 +25,14 @@ export function TabBar({selectedTab, onSelect, isIconOnly = false}) {
                 const isSelected = id === selectedTab;
                 const color = isSelected ? 'accent' : 'textSecondary';
                 return (
-                    <Pressable
+                    <Touchable
                         key={id}
                         testID={`tab-${id}`}
                         role={TAB_ROLE}
                         aria-label={t(`common.tabs.${id}`)}
                         aria-selected={isSelected}
                         onPress={() => onSelect(id)}
-                        style={({pressed}) => [styles.tab, pressed && styles.pressed]}>
+                        style={styles.tab}>
                         <View
                             style={[styles.pill, isNarrow && styles.narrowPill, isSelected && {backgroundColor: applyOpacity(colors.accent, opacities.tint)}]}>
                             <Icon name={icon} size={20} color={color} />
@@ -42,7 +42,7 @@ export function TabBar({selectedTab, onSelect, isIconOnly = false}) {
                                 </Text>
                             )}
                         </View>
-                    </Pressable>
+                    </Touchable>
                 );
             })}
         </View>
@@ -56,5 +56,4 @@ const styles = StyleSheet.create({
     tab: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
     pill: {height: 34, flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 14, borderRadius: radii.pill},
     narrowPill: {height: 30, gap: spacing.xs, paddingHorizontal: spacing.sm},
-    pressed: {opacity: opacities.pressed},
 });

@@ -1,3 +1,4 @@
 export * from './color';
+export * from './gradients';
 export * from './themes';
 export * from './tokens';

@@ -4,10 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {useCompetingGestures, useLongPressGesture, usePanGesture} from 'react-native-gesture-handler';
 import {createCenteredRect, getCenter} from 'core/layouts/rect';
 import {POSITIONS} from 'core/protocol/constants';
-import {radii, useTheme} from 'app/theme';
+import {createBackgroundStyle, radii, useTheme} from 'app/theme';
 import {GestureArea} from './GestureArea';
 import {Caption} from './Legend';
-import {createBackgroundStyle, unitStyles} from './unitStyles';
+import {unitStyles} from './unitStyles';
 
 const LONG_PRESS_MS = 450;
 const SWIPE_ACTIVATION_DISTANCE = 16;

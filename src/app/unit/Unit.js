@@ -4,7 +4,7 @@ import {useStore} from 'zustand';
 import {LAYOUT_IDS} from 'core/layouts';
 import {canDrawFrame, resolveDrawnLayout} from 'core/layouts/frameSupport';
 import {computeUnitGeometry} from 'core/layouts/unitGeometry';
-import {radii, useTheme} from 'app/theme';
+import {createGradientStyle, radii, useTheme} from 'app/theme';
 import {DURATIONS_MS, interpolateFade, useChangeTransition} from './animation';
 import {Bezel} from './Bezel';
 import {CivaControls} from './civa/CivaControls';
@@ -12,7 +12,7 @@ import {Display} from './display/Display';
 import {StatusBand} from './display/StatusBand';
 import {KeyGroup} from './keys/KeyGroup';
 import {Lamp} from './Lamp';
-import {createGradientStyle, unitStyles} from './unitStyles';
+import {unitStyles} from './unitStyles';
 import {FrameSourceContext} from './useFrame';
 
 const MAX_DIMMER_OPACITY = 0.7;

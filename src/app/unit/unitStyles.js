@@ -3,15 +3,6 @@ import {applyOpacity, fonts} from 'app/theme';
 
 const GLOW_RADIUS = 5;
 
-/** Returns the style for a CSS gradient, under both its React Native 0.86 name and its standard name. */
-export function createBackgroundStyle(gradient) {
-    return gradient ? {experimental_backgroundImage: gradient, backgroundImage: gradient} : null;
-}
-
-export function createGradientStyle([topColor, bottomColor]) {
-    return createBackgroundStyle(`linear-gradient(180deg, ${topColor}, ${bottomColor})`);
-}
-
 /** Returns the style of text that glows in its own `color`; with an `opacity` of 0 it has no shadow to draw. */
 export function createGlowStyle(color, opacity) {
     return opacity > 0

@@ -33,8 +33,8 @@ export function createInputQueue({scheduler, clock, sendText, isAcknowledged, ge
         typingTimer = null;
     }
 
-    function discardInput() {
-        const discardedInputs = [...stream.close(), ...backlog];
+    function discardInput(refusedInputs = []) {
+        const discardedInputs = [...stream.close(), ...backlog, ...refusedInputs];
         stream = openStream();
         backlog = [];
         stopTyping();
@@ -47,8 +47,7 @@ export function createInputQueue({scheduler, clock, sendText, isAcknowledged, ge
     function sendLegacyInput(input) {
         lastLegacySeq = Math.max(lastLegacySeq + 1, Math.floor(scheduler.now()));
         if (!sendText(JSON.stringify({...input, action: undefined, seq: lastLegacySeq}))) {
-            backlog.push(input);
-            discardInput();
+            discardInput([input]);
         }
     }
 
@@ -81,8 +80,7 @@ export function createInputQueue({scheduler, clock, sendText, isAcknowledged, ge
         // An EXEC must not fire long after it was pressed.
         const wouldStartLate = backlog.length * TYPING_INTERVAL_MS > INPUT_TIMEOUT_MS;
         if (isFull || wouldStartLate) {
-            backlog.push(...inputs);
-            discardInput();
+            discardInput(inputs);
         } else if (isPaced || backlog.length > 0) {
             appendToBacklog(inputs);
         } else {

@@ -11,6 +11,12 @@ export function getCenter({left, top, width, height}) {
     return {x: left + width / 2, y: top + height / 2};
 }
 
+/** `degrees` run clockwise from straight up. */
+export function getPolarPoint(center, radius, degrees) {
+    const radians = (degrees * Math.PI) / 180;
+    return {x: center.x + radius * Math.sin(radians), y: center.y - radius * Math.cos(radians)};
+}
+
 export function insetRect({left, top, width, height}, horizontalInset, verticalInset = horizontalInset) {
     return createRect(left + horizontalInset, top + verticalInset, width - 2 * horizontalInset, height - 2 * verticalInset);
 }

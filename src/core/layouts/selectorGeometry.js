@@ -1,5 +1,5 @@
 import {SELECTOR_POSITIONS} from 'core/protocol/constants';
-import {clamp, createRect} from './rect';
+import {clamp, createRect, getPolarPoint} from './rect';
 
 const DETENT_DEGREES = 37;
 const MIDDLE_INDEX = (SELECTOR_POSITIONS.length - 1) / 2;
@@ -11,11 +11,6 @@ const LABEL_HEIGHT = 44;
 /** Returns the angle of the detent at `index`, in degrees clockwise from straight up. */
 export function getDetentAngle(index) {
     return (index - MIDDLE_INDEX) * DETENT_DEGREES;
-}
-
-export function getPolarPoint(center, radius, degrees) {
-    const radians = (degrees * Math.PI) / 180;
-    return {x: center.x + radius * Math.sin(radians), y: center.y - radius * Math.cos(radians)};
 }
 
 /** Lays out the data selector in a panel of `width` × `height`: `{scale, center, radius, labelRects}`. A label's hit area reaches outwards. */

@@ -1,5 +1,5 @@
-import {Animated, Pressable, StyleSheet, View} from 'react-native';
-import {Icon, Text, TextButton} from 'app/components';
+import {Animated, StyleSheet, View} from 'react-native';
+import {Icon, Text, TextButton, Touchable} from 'app/components';
 import {useAnnouncement} from 'app/hooks/useAnnouncement';
 import {useFadeIn} from 'app/hooks/animatedValues';
 import {applyOpacity, opacities, radii, sizes, spacing, useTheme} from 'app/theme';
@@ -13,11 +13,7 @@ export function Banner({banner: {title, message, icon, color, action, details}})
     return (
         <Animated.View testID="banner" style={[styles.banner, {opacity}]}>
             <View style={[styles.background, {backgroundColor: applyOpacity(colors[color], opacities.tint), borderColor: applyOpacity(colors[color], 0.3)}]} />
-            <Pressable
-                role="button"
-                accessibilityHint={(details ?? action).label}
-                onPress={(details ?? action).onPress}
-                style={({pressed}) => [styles.summary, pressed && styles.pressed]}>
+            <Touchable accessibilityHint={(details ?? action).label} onPress={(details ?? action).onPress} style={styles.summary}>
                 <Icon name={icon} size={20} color={color} />
                 <View style={styles.texts}>
                     <View style={styles.titleLine}>
@@ -30,7 +26,7 @@ export function Banner({banner: {title, message, icon, color, action, details}})
                         {message}
                     </Text>
                 </View>
-            </Pressable>
+            </Touchable>
             <TextButton variant="label" color={color} label={action.label} onPress={action.onPress} />
         </Animated.View>
     );
@@ -49,5 +45,4 @@ const styles = StyleSheet.create({
     summary: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
     texts: {flex: 1},
     titleLine: {flexDirection: 'row', alignItems: 'center'},
-    pressed: {opacity: opacities.pressed},
 });

@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
-import {Text} from 'app/components';
+import {StyleSheet, View} from 'react-native';
+import {Text, Touchable} from 'app/components';
 import {useWindowClass} from 'app/hooks/useWindowClass';
 import {COLOR_BY_LINK_STATE} from 'app/screens/linkStateColors';
 import {selectLinkState} from 'app/stores/connectionStore';
 import {useCockpit, useConnection, useCurrentHost} from 'app/stores/hooks';
 import {getAircraftName} from 'app/strings/aircraftName';
 import {joinDetails} from 'app/strings/joinDetails';
-import {applyOpacity, BAR_MAX_FONT_SCALE, opacities, radii, spacing, useTheme} from 'app/theme';
+import {applyOpacity, BAR_MAX_FONT_SCALE, radii, spacing, useTheme} from 'app/theme';
 
 // Mean widths of a character, from which the strip decides what to leave out rather than cut a word.
 const NAME_CHARACTER_WIDTH = 7.8;
@@ -22,7 +22,7 @@ function useLinkDetail(linkState, host) {
 
     if (linkState === 'connected') {
         const hostDetails = isLarge ? [host?.name, host?.simVersion && t('common.simVersion', {version: host.simVersion})] : [];
-        return joinDetails(...hostDetails, latencyMs !== null && t('cdu.latency', {milliseconds: Math.round(latencyMs)}));
+        return joinDetails(...hostDetails, latencyMs !== null && t('cdu.latency', {milliseconds: latencyMs}));
     }
     return t(`cdu.linkDetails.${linkState}`, {name: host?.name, seconds: silenceS});
 }
@@ -60,14 +60,9 @@ export function StripStatus({banner}) {
     );
 
     return shownBanner ? (
-        <Pressable
-            testID="banner"
-            role="button"
-            accessibilityHint={shownBanner.action.label}
-            onPress={shownBanner.action.onPress}
-            style={({pressed}) => [styles.status, pressed && styles.pressed]}>
+        <Touchable testID="banner" accessibilityHint={shownBanner.action.label} onPress={shownBanner.action.onPress} style={styles.status}>
             {content}
-        </Pressable>
+        </Touchable>
     ) : (
         <View accessible style={styles.status}>
             {content}
@@ -79,5 +74,4 @@ const styles = StyleSheet.create({
     status: {flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
     dot: {width: 8, height: 8, borderRadius: radii.pill},
     texts: {flex: 1, paddingRight: 2},
-    pressed: {opacity: opacities.pressed},
 });

@@ -33,7 +33,7 @@ function Statistics() {
                 <Statistic
                     testID="statistic-latency"
                     label={t('connection.latency')}
-                    value={latencyMs === null ? t('common.noValue') : Math.round(latencyMs)}
+                    value={latencyMs ?? t('common.noValue')}
                     unit={latencyMs === null ? null : t('connection.milliseconds')}
                 />
                 <Statistic testID="statistic-packets" label={t('connection.packets')} value={packetsPerSecond} unit={t('connection.perSecond')} />

@@ -31,7 +31,7 @@ export function LatencyGraph({samplesMs}) {
     const {colors} = useTheme();
     const [width, setWidth] = useState(0);
     const measuredSamplesMs = samplesMs.filter((sampleMs) => sampleMs !== null);
-    const peakMs = Math.round(Math.max(0, ...measuredSamplesMs));
+    const peakMs = Math.max(0, ...measuredSamplesMs);
     const runs = getPointRuns(samplesMs, width, Math.max(peakMs, MIN_SCALE_MS));
     const lastPoint = runs.at(-1)?.at(-1);
 

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {Animated, Easing, StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Path} from 'react-native-svg';
+import {getPolarPoint} from 'core/layouts/rect';
 import {Icon} from 'app/components';
 import {useAnimatedValue} from 'app/hooks/animatedValues';
 import {useReduceMotion} from 'app/hooks/useReduceMotion';
@@ -15,8 +16,8 @@ const TURN_DURATION_MS = 2400;
 const DOT_SPACING_DEGREES = 137.5;
 
 function getPoint(radius, degrees) {
-    const radians = (degrees * Math.PI) / 180;
-    return [radius * Math.sin(radians), -radius * Math.cos(radians)];
+    const {x, y} = getPolarPoint({x: 0, y: 0}, radius, degrees);
+    return [x, y];
 }
 
 const TICKS_PATH = Array.from({length: 36}, (_, index) => {

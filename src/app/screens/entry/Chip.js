@@ -1,5 +1,5 @@
-import {Pressable, StyleSheet} from 'react-native';
-import {Icon, Text} from 'app/components';
+import {StyleSheet} from 'react-native';
+import {Icon, Text, Touchable} from 'app/components';
 import {applyOpacity, BAR_MAX_FONT_SCALE, fonts, opacities, radii, sizes, spacing, useTheme} from 'app/theme';
 
 /** A compact button of the entry panel. With `color`, a theme colour, it is tinted; `note` is shown after the label. */
@@ -8,13 +8,7 @@ export function Chip({label, note, icon, color, spokenLabel, isDisabled = false,
     const backgroundColor = color ? applyOpacity(colors[color], opacities.tint) : colors.surfaceElevated;
 
     return (
-        <Pressable
-            testID={testID}
-            role="button"
-            aria-label={spokenLabel}
-            disabled={isDisabled}
-            onPress={onPress}
-            style={({pressed}) => [styles.chip, {backgroundColor}, pressed && styles.pressed, isDisabled && styles.disabled, style]}>
+        <Touchable testID={testID} aria-label={spokenLabel} isDisabled={isDisabled} onPress={onPress} style={[styles.chip, {backgroundColor}, style]}>
             {icon && <Icon name={icon} size={14} color={color ?? 'textSecondary'} />}
             <Text color={color ?? 'text'} numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={[styles.label, labelStyle]}>
                 {label}
@@ -24,7 +18,7 @@ export function Chip({label, note, icon, color, spokenLabel, isDisabled = false,
                     {note}
                 </Text>
             )}
-        </Pressable>
+        </Touchable>
     );
 }
 
@@ -41,6 +35,4 @@ const styles = StyleSheet.create({
         borderRadius: radii.control,
     },
     label: {flexShrink: 1, fontFamily: fonts.display},
-    pressed: {opacity: opacities.pressed},
-    disabled: {opacity: opacities.disabled},
 });

@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {interval} from 'rxjs';
 import {formatDuration} from 'core/media/recording';
-import {Icon, Text} from 'app/components';
+import {Icon, Text, Touchable} from 'app/components';
 import {useAppModel, useMedia} from 'app/stores/hooks';
 import {applyOpacity, BAR_MAX_FONT_SCALE, opacities, radii, sizes, spacing, useTheme} from 'app/theme';
 
@@ -21,20 +21,14 @@ function ElapsedTimeButton({startedAtMs}) {
     }, [scheduler]);
 
     return (
-        <Pressable
-            testID="recording-pill"
-            role="button"
-            aria-label={t('cdu.menu.stopRecording')}
-            aria-valuetext={elapsedText}
-            onPress={stopRecording}
-            style={({pressed}) => [styles.hitArea, pressed && styles.pressed]}>
+        <Touchable testID="recording-pill" aria-label={t('cdu.menu.stopRecording')} aria-valuetext={elapsedText} onPress={stopRecording} style={styles.hitArea}>
             <View style={[styles.pill, {backgroundColor: applyOpacity(colors.danger, opacities.tint)}]}>
                 <Icon name="stop" size={16} color="danger" />
                 <Text variant="label" color="danger" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.time}>
                     {elapsedText}
                 </Text>
             </View>
-        </Pressable>
+        </Touchable>
     );
 }
 
@@ -48,5 +42,4 @@ const styles = StyleSheet.create({
     hitArea: {height: sizes.touchTarget, justifyContent: 'center', marginHorizontal: 2},
     pill: {height: 32, flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 6, paddingRight: spacing.sm + 2, borderRadius: radii.pill},
     time: {fontVariant: ['tabular-nums']},
-    pressed: {opacity: opacities.pressed},
 });

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, Text as NativeText, View} from 'react-native';
+import {StyleSheet, Text as NativeText, View} from 'react-native';
 import {CONTRAST_PRESETS} from 'core/storage/preferences';
-import {Text} from 'app/components';
+import {Text, Touchable} from 'app/components';
 import {usePreference} from 'app/stores/hooks';
-import {opacities, radii, spacing, themes, useTheme} from 'app/theme';
+import {radii, spacing, themes, useTheme} from 'app/theme';
 
 function DisplaySample({preset, isSelected}) {
     const {t} = useTranslation();
@@ -43,18 +43,18 @@ export function ContrastPicker() {
             {CONTRAST_PRESETS.map((preset) => {
                 const isSelected = preset === contrast;
                 return (
-                    <Pressable
+                    <Touchable
                         key={preset}
                         role="radio"
                         aria-label={t(`settings.presets.${preset}`)}
                         aria-checked={isSelected}
                         onPress={() => setContrast(preset)}
-                        style={({pressed}) => [styles.option, pressed && styles.pressed]}>
+                        style={styles.option}>
                         <DisplaySample preset={preset} isSelected={isSelected} />
                         <Text variant={isSelected ? 'label' : 'note'} color={isSelected ? 'accent' : 'textSecondary'} style={styles.name}>
                             {t(`settings.presets.${preset}`)}
                         </Text>
-                    </Pressable>
+                    </Touchable>
                 );
             })}
         </View>
@@ -68,5 +68,4 @@ const styles = StyleSheet.create({
     selectedSample: {borderWidth: 2},
     sampleRow: {flexDirection: 'row'},
     name: {textAlign: 'center'},
-    pressed: {opacity: opacities.pressed},
 });

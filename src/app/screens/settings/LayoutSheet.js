@@ -1,19 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getLayout, LAYOUT_IDS} from 'core/layouts';
-import {Icon, ListCard, OptionRow, Sheet, VerticalGradient} from 'app/components';
+import {Icon, ListCard, OptionRow, Sheet} from 'app/components';
 import {usePreference} from 'app/stores/hooks';
-import {radii, themes, useTheme} from 'app/theme';
+import {createGradientStyle, radii, themes, useTheme} from 'app/theme';
 
 function PanelSwatch({layoutId}) {
     const {colors} = useTheme();
     // The darkened panels of the other presets would all look alike at this size.
-    const [top, bottom] = themes.standard.unit.panels[getLayout(layoutId).palette];
-    return (
-        <View style={[styles.swatch, {borderColor: colors.border}]}>
-            <VerticalGradient top={top} bottom={bottom} />
-        </View>
-    );
+    const panelColors = themes.standard.unit.panels[getLayout(layoutId).palette];
+    return <View style={[styles.swatch, createGradientStyle(panelColors), {borderColor: colors.border}]} />;
 }
 
 /** Chooses the layout override. */

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {includesTier} from 'core/tiers/tiers';
-import {Badge, Button, Card, Icon, Text, VerticalGradient} from 'app/components';
+import {Badge, Button, Card, Icon, Text} from 'app/components';
 import {useTier} from 'app/stores/hooks';
-import {opacities, radii, spacing, useTheme} from 'app/theme';
+import {applyOpacity, createGradientStyle, opacities, radii, spacing, useTheme} from 'app/theme';
 
 function getButtonLabelKey({tier, currentTier, pendingTier}) {
     if (includesTier(currentTier, tier)) {
@@ -26,12 +26,7 @@ export function ProductCard({tier, session: {products, busyAction, pendingTier, 
 
     return (
         <View testID={`product-${tier}`} style={[styles.frame, isFeatured && {borderColor: colors.accent}]}>
-            <Card style={styles.card}>
-                {isFeatured && (
-                    <View style={StyleSheet.absoluteFill}>
-                        <VerticalGradient top={colors.accent} bottom={colors.accent} topOpacity={opacities.tint} bottomOpacity={0} />
-                    </View>
-                )}
+            <Card style={[styles.card, isFeatured && createGradientStyle([applyOpacity(colors.accent, opacities.tint), applyOpacity(colors.accent, 0)])]}>
                 <View style={styles.header}>
                     <Text role="heading" variant="title">
                         {tierName}

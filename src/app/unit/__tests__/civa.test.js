@@ -1,11 +1,11 @@
 import {StyleSheet} from 'react-native';
 import {createGestureController} from 'react-native-gesture-handler/jest-utils';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {getPolarPoint} from 'core/layouts/selectorGeometry';
 import {INPUT_TIMEOUT_MS} from 'core/protocol/constants';
 import {themes} from 'app/theme';
 import {createInsFrame, renderUnit} from './renderUnit';
 import {performGesture, readDisplay, tapKey} from './unitDriver';
+import {getPolarPoint} from 'core/layouts/rect';
 
 jest.useFakeTimers();
 

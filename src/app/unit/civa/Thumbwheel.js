@@ -5,10 +5,10 @@ import {usePanGesture} from 'react-native-gesture-handler';
 import Svg, {Path} from 'react-native-svg';
 import {clamp} from 'core/layouts/rect';
 import {snapToDetent} from 'core/layouts/selectorGeometry';
-import {radii, useTheme} from 'app/theme';
+import {createBackgroundStyle, radii, useTheme} from 'app/theme';
 import {GestureArea} from '../GestureArea';
 import {Legend, LegendIcon} from '../Legend';
-import {createBackgroundStyle, stateStyles, unitStyles} from '../unitStyles';
+import {stateStyles, unitStyles} from '../unitStyles';
 import {useFrame} from '../useFrame';
 import {POINTER_ONLY_PROPS, useKnob} from './useKnob';
 

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {radii, useTheme} from 'app/theme';
-import {createBackgroundStyle, unitStyles} from '../unitStyles';
+import {createBackgroundStyle, radii, useTheme} from 'app/theme';
+import {unitStyles} from '../unitStyles';
 
 /** Returns the corner radius of the glass. A green text display is a CRT, whose corners are rounder. */
 export function getGlassRadius(geometry, isGreen) {

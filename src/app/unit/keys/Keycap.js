@@ -2,9 +2,9 @@ import {useCallback, useLayoutEffect} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {startAnimation, useAnimatedValue} from 'app/hooks/animatedValues';
-import {applyOpacity, radii, useTheme} from 'app/theme';
+import {applyOpacity, createGradientStyle, radii, useTheme} from 'app/theme';
 import {DURATIONS_MS} from '../animation';
-import {createGradientStyle, unitStyles} from '../unitStyles';
+import {unitStyles} from '../unitStyles';
 
 const TRAVEL = 1.5;
 const RING_OPACITY = 0.6;

@@ -1,4 +1,5 @@
-import {createSelectorDrag, getDetentAngle, getPolarPoint} from '../selectorGeometry';
+import {createSelectorDrag, getDetentAngle} from '../selectorGeometry';
+import {getPolarPoint} from 'core/layouts/rect';
 
 const CENTER = {x: 0, y: 0};
 
