@@ -176,9 +176,10 @@ class Bridge:
             self._input_router.route_unacknowledged(message, client, now_ms)
 
     def _dispatch_keys(self, now_ms: int) -> None:
-        self._operated_positions = self._input_router.dispatch_keys(now_ms)
-        for position in self._operated_positions:
-            self._publishers[position].start_fast_polling(now_ms)
+        keys_by_position = self._input_router.dispatch_keys(now_ms)
+        self._operated_positions = list(keys_by_position)
+        for position, key in keys_by_position.items():
+            self._publishers[position].start_fast_polling(key, now_ms)
 
     def _publish_other_units(self, now_ms: int) -> None:
         self._publish_units([position for position in POSITIONS if position not in self._operated_positions], now_ms)

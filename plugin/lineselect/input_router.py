@@ -36,9 +36,10 @@ class InputRouter:
         stream.receive(seq, message, lambda next_message: self._accept(next_message, now_ms))
         return stream.accepted_seq
 
-    def dispatch_keys(self, now_ms: int) -> list[str]:
-        """Returns the positions at which a key went down or up."""
-        return [position for position, dispatcher in self._dispatchers.items() if dispatcher.update(now_ms)]
+    def dispatch_keys(self, now_ms: int) -> dict[str, Key]:
+        """Returns the keys that went down or up, by position."""
+        dispatchers = self._dispatchers.items()
+        return {position: key for position, dispatcher in dispatchers if (key := dispatcher.update(now_ms))}
 
     def reset(self) -> None:
         """Discards all queued input and releases every key."""

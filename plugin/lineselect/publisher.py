@@ -1,16 +1,16 @@
 """Polls one position's screen and sends its frames."""
 
-from .aircraft.display import Display
-from .aircraft.identifiers import POSITIONS
+from .aircraft.display import Display, SectionReader
+from .aircraft.identifiers import CHARACTER_KEY_IDS
+from .aircraft.keys import Key
 from .aircraft.loaded_aircraft import LoadedAircraft
 from .logger import Logger
 from .network.clients import Client
 from .network.transport import Transport
+from .poll_schedule import PollSchedule
 from .protocol.frames import encode_frame
 from .screen import Screen
 
-POLL_INTERVAL_MS = 50
-FAST_POLL_DURATION_MS = 250
 REPEAT_DELAYS_MS = (50, 150)
 
 
@@ -19,12 +19,12 @@ class FramePublisher:
         self._position = position
         self._transport = transport
         self._logger = logger
-        # Each position polls in another phase of the interval, which spreads the work over the simulator's frames.
-        self._poll_offset_ms = round(POSITIONS.index(position) * POLL_INTERVAL_MS / len(POSITIONS))
-        self._poll_index: int | None = None
-        self._fast_poll_end_ms = 0
+        self._schedule = PollSchedule(position)
+        self._is_first_poll = True
         self._repeat_times_ms: list[int] = []
         self._display: Display | None = None
+        self._scratchpad_reader: SectionReader | None = None
+        self._character_keys: set[Key] = set()
         self._unit_type = ""
         self._generation = 0
         self._seq = 0
@@ -34,12 +34,19 @@ class FramePublisher:
     def set_aircraft(self, aircraft: LoadedAircraft, generation: int) -> None:
         unit = aircraft.units.get(self._position)
         self._display = unit.display if unit else None
+        self._scratchpad_reader = self._display.scratchpad_reader if self._display else None
+        keys = unit.keys if unit else {}
+        self._character_keys = {key for key_id, key in keys.items() if key_id in CHARACTER_KEY_IDS}
         self._unit_type = aircraft.profile.unit_type
         self._generation = generation
-        self._poll_index = None
+        self._is_first_poll = True
 
-    def start_fast_polling(self, now_ms: int) -> None:
-        self._fast_poll_end_ms = now_ms + FAST_POLL_DURATION_MS
+    def start_fast_polling(self, key: Key, now_ms: int) -> None:
+        """Watches the part of the screen that `key` changes. A scratchpad is 3 of the ToLiss's 147 datarefs."""
+        if key in self._character_keys and self._scratchpad_reader is not None:
+            self._schedule.start_fast_scratchpad_polling(now_ms)
+        else:
+            self._schedule.start_fast_screen_polling(now_ms)
 
     def publish(self, clients: list[Client], now_ms: int) -> None:
         """Sends the current frame to those of `clients` that need it. Nothing is read without a subscriber."""
@@ -59,27 +66,30 @@ class FramePublisher:
 
     def _poll_screen(self, now_ms: int) -> bool:
         """Reads the screen if that is due, and returns True if there is a new frame."""
-        poll_index = (now_ms + self._poll_offset_ms) // POLL_INTERVAL_MS
-        if poll_index == self._poll_index and now_ms >= self._fast_poll_end_ms:
-            return False
-        is_first_poll = self._poll_index is None
-        self._poll_index = poll_index
-        screen = self._read_screen()
-        if screen == self._screen and not is_first_poll:
-            return False
-        self._screen = screen
-        self._seq += 1
-        self._datagrams_by_version = {}
-        self._repeat_times_ms = [now_ms + delay_ms for delay_ms in REPEAT_DELAYS_MS]
-        return True
-
-    def _read_screen(self) -> Screen | None:
         try:
-            return self._display.read_screen() if self._display else None
+            if not self._is_read_due(now_ms):
+                return False
+            screen = self._display.read_screen() if self._display else None
         except Exception as error:
             # The app then shows this unit as unsupported rather than frozen, and the other units are unaffected.
             self._logger.log_exception(f"reading the {self._position} screen", error)
-            return None
+            screen = None
+        has_changed = self._is_first_poll or screen != self._screen
+        self._is_first_poll = False
+        self._schedule.record_screen_read(has_changed, now_ms)
+        if has_changed:
+            self._screen = screen
+            self._seq += 1
+            self._datagrams_by_version = {}
+            self._repeat_times_ms = [now_ms + delay_ms for delay_ms in REPEAT_DELAYS_MS]
+        return has_changed
+
+    def _is_read_due(self, now_ms: int) -> bool:
+        """A changed scratchpad makes the whole screen due, so that a frame never mixes two pages."""
+        if self._is_first_poll or self._schedule.is_screen_due(now_ms):
+            return True
+        reader = self._scratchpad_reader
+        return reader is not None and self._schedule.is_scratchpad_due(now_ms) and reader.update_rows()
 
     def _get_datagrams(self, protocol_version: int) -> list[bytes]:
         if protocol_version not in self._datagrams_by_version:

@@ -4,6 +4,7 @@ import json
 from itertools import count
 
 from fake_network import FakeNetwork
+from fake_xplane.avionics import compose_row
 from fake_xplane.host import FakeHost, VirtualClock
 from lineselect.system import System
 
@@ -54,6 +55,12 @@ class Simulation:
         client.subscribe(position, protocol_version)
         self.run_frames()
         return client
+
+    def show_title(self, title, position="pilot"):
+        self.host.aircraft.units[position].show_rows([compose_row(title)])
+
+    def count_reads(self, name_part):
+        return sum(dataref.read_count for name, dataref in self.xp.datarefs.items() if name_part in name)
 
     def list_announcements(self, address="192.168.1.255", port=49800):
         return [json.loads(datagram) for datagram, endpoint in self.network.sent if endpoint == (address, port)]

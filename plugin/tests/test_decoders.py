@@ -35,7 +35,7 @@ def decode_synthetic(aircraft_key, synthetic_datarefs):
     }
     return [
         row
-        for sources, decode in sections
+        for sources, decode, _ in sections
         for row in decode([contents.get(source.name, [])[: source.element_count] for source in sources])
     ]
 
@@ -188,7 +188,7 @@ MARKUP_BYTES = st.lists(st.sampled_from(b"\0\n A;gi$&[]#\xa3\xa4\xe2\x86\x90"), 
 @pytest.mark.parametrize("aircraft_key", DISPLAY_AIRCRAFT_KEYS)
 @given(data=st.data())
 def test_any_dataref_content_gives_well_formed_rows(aircraft_key, data):
-    sources, decode = data.draw(st.sampled_from(get_profiles()[aircraft_key].units["pilot"].sections))
+    sources, decode, _ = data.draw(st.sampled_from(get_profiles()[aircraft_key].units["pilot"].sections))
     text_strategy, number_strategy = st.binary(max_size=100).map(list) | MARKUP_BYTES, st.lists(st.integers(-5, 300))
     values = [
         data.draw(text_strategy if source.is_text else number_strategy)[: source.element_count] for source in sources

@@ -14,16 +14,19 @@ class SectionReader:
         self._readers = [(index, *reader) for index, reader in enumerate(readers) if reader is not None]
         self._values: Values = [[] for _ in readers]
         self._decoded_values: Values = [[] for _ in readers]
-        self._rows = self._decode(self._decoded_values)
+        self.rows = self._decode(self._decoded_values)
+        self.is_scratchpad = section.is_scratchpad
 
-    def read_rows(self) -> list[Row]:
+    def update_rows(self) -> bool:
+        """Returns True if a source has changed since the previous call."""
         values = self._values
         for index, get_array, handle, element_count in self._readers:
             get_array(handle, values[index], 0, element_count)
-        if values != self._decoded_values:
-            self._rows = self._decode(values)
-            self._values, self._decoded_values = self._decoded_values, values
-        return self._rows
+        if values == self._decoded_values:
+            return False
+        self.rows = self._decode(values)
+        self._values, self._decoded_values = self._decoded_values, values
+        return True
 
 
 class Display:
@@ -31,11 +34,13 @@ class Display:
         """The last element that each of `lamp_readers` reads is the lamp's brightness."""
         self._section_readers = section_readers
         self._lamp_readers = lamp_readers
+        self.scratchpad_reader = next((reader for reader in section_readers if reader.is_scratchpad), None)
 
     def read_screen(self) -> Screen:
         rows: list[Row] = []
         for section_reader in self._section_readers:
-            rows += section_reader.read_rows()
+            section_reader.update_rows()
+            rows += section_reader.rows
         lit_lamps = [
             lamp
             for lamp, reader in self._lamp_readers.items()

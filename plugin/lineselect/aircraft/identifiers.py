@@ -8,11 +8,12 @@ INS_LAMPS = ("alert", "battery", "warn", "hold", "remote", "insert", "wyptChange
 LAMPS_BY_UNIT_TYPE = {"fmc": CDU_LAMPS, "mcdu": CDU_LAMPS, "ins_civa": INS_LAMPS, "ins_ltn92": INS_LAMPS}
 
 KNOB_IDS = ("SELECTOR", "THUMBWHEEL")
+# The keys that only edit the scratchpad.
+CHARACTER_KEY_IDS = (*ascii_uppercase, *digits, "DOT", "SLASH", "SP", "PLUS_MINUS", "PLUS", "MINUS")
 KEY_IDS = (
     *(f"{side}{number}" for side in "LR" for number in range(1, 7)),
-    *ascii_uppercase,
-    *digits,
-    *("DOT", "SLASH", "SP", "CLR", "DEL", "PLUS_MINUS", "PLUS", "MINUS", "OVFY", "EXEC"),
+    *CHARACTER_KEY_IDS,
+    *("CLR", "DEL", "OVFY", "EXEC"),
     *("PREV_PAGE", "NEXT_PAGE", "UP", "DOWN"),
     *("INIT_REF", "RTE", "CLB", "CRZ", "DES", "MENU", "LEGS", "DEP_ARR", "HOLD", "PROG", "N1_LIMIT", "FIX"),
     *("ATC", "ALTN", "VNAV", "FMC_COMM", "DIR_INTC", "NAV_RAD"),

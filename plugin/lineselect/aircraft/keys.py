@@ -74,34 +74,34 @@ class KeyDispatcher:
         self._queue.clear()
         self._release_key()
 
-    def update(self, now_ms: int) -> bool:
-        """Returns True if a key went down or up, after which the screen may change."""
+    def update(self, now_ms: int) -> Key | None:
+        """Returns the key that went down or up, if any, after which the screen may change."""
         if self._pressed is not None:
             return self._update_pressed_key(self._pressed, now_ms)
         # A release that reaches the front of the queue refers to a key that is already up.
         while self._queue and self._queue[0][1] == "release":
             self._queue.popleft()
         if not self._queue:
-            return False
+            return None
         key, action = self._queue[0]
         if key is self._released_key and now_ms - self._released_ms < key.min_duration_ms:
-            return False
+            return None
         self._queue.popleft()
         if action == "tap" and isinstance(key, CommandKey):
             key.tap()
         else:
             self._pressed = PressedKey(key, now_ms, is_held=action == "press")
             key.set_pressed(True)
-        return True
+        return key
 
-    def _update_pressed_key(self, pressed: PressedKey, now_ms: int) -> bool:
+    def _update_pressed_key(self, pressed: PressedKey, now_ms: int) -> Key | None:
         # Any queued input ends a hold: either it is the release, or the release was lost.
         is_holding = pressed.is_held and not self._queue
         if now_ms - pressed.pressed_ms < (MAX_HOLD_MS if is_holding else pressed.key.min_duration_ms):
-            return False
+            return None
         self._released_key, self._released_ms = pressed.key, now_ms
         self._release_key()
-        return True
+        return pressed.key
 
     def _release_key(self) -> None:
         pressed, self._pressed = self._pressed, None

@@ -29,6 +29,8 @@ class Section(NamedTuple):
 
     sources: list[Source]
     decode: Callable[[Values], list[Row]]
+    is_scratchpad: bool = False
+    """True if typed characters are known to appear in these rows."""
 
 
 @cache

@@ -11,6 +11,7 @@ from ..validation import JsonObject, ProfileError, check_fields
 from .common import Section, Source, Values, assign_rows, create_glyph_table, parse_style
 
 BLANK_STYLE = encode_style("white")
+SCRATCHPAD_ROW_INDEX = 13
 COLUMNS = tuple(range(COLUMN_COUNT))
 OPACITY_TABLE = bytes(code not in b" \0" for code in range(256))
 WORD_GAP_PATTERN = re.compile(r"(?<=[^ \0]) (?=[^ \0])")
@@ -80,10 +81,11 @@ def build_sections(options: JsonObject) -> list[Section]:
             for suffix, description in group["layers"].items():
                 layers_by_row[row_index].append(parse_layer(name + suffix, description, symbols))
 
-    sections = [
-        Section([layer.source for layer in layers], partial(decode_row, layers, glyph_table))
-        for layers in (layers_by_row[row_index] for row_index in range(max(layers_by_row, default=0) + 1))
-    ]
+    sections = []
+    for row_index in range(max(layers_by_row, default=0) + 1):
+        layers = layers_by_row[row_index]
+        decode = partial(decode_row, layers, glyph_table)
+        sections.append(Section([layer.source for layer in layers], decode, row_index == SCRATCHPAD_ROW_INDEX))
     if "scrollIndicator" in options:
         sections[-1].sources.append(Source(options["scrollIndicator"], 1, is_text=False))
     return sections
