@@ -2,7 +2,7 @@ const nodeProject = {testEnvironment: 'node', modulePathIgnorePatterns: ['<rootD
 const reactNativeProject = {
     preset: '@react-native/jest-preset',
     modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
-    transformIgnorePatterns: ['node_modules/(?!(react-native|react-native-[^/]+|@react-native[^/]*|@react-navigation|standard-navigation)/)'],
+    transformIgnorePatterns: ['node_modules/(?!(react-native|react-native-[^/]+|@react-native[^/]*|@react-navigation|standard-navigation|@exodus/bytes)/)'],
 };
 
 module.exports = {

@@ -1,3 +1,4 @@
+import {utf8toStringLoose} from '@exodus/bytes/utf8.js';
 import dgram from 'react-native-udp';
 import {Subject} from 'rxjs';
 import {ServiceError} from 'core/ports/services';
@@ -49,7 +50,7 @@ function wrapSocket({nativeSocket, scheduler, onClosed}) {
         });
     }
 
-    nativeSocket.on('message', (message, {address, port}) => datagrams$.next({text: message.toString('utf8'), address, port}));
+    nativeSocket.on('message', (message, {address, port}) => datagrams$.next({text: utf8toStringLoose(message), address, port}));
     return {
         datagrams$: datagrams$.asObservable(),
         send: (text, {address, port}) => sendQueue.enqueue({text, address, port}),

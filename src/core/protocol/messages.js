@@ -11,21 +11,28 @@ const createIntegerSchema = (min, max) => v.pipe(v.number(), v.integer(), v.minV
 const createListSchema = (itemSchema, maxLength) => v.pipe(v.array(itemSchema), v.maxLength(maxLength));
 
 // A string's length is an upper bound of its code point count, so the common case needs no iteration.
+const fitsCellCount = (text, maxCellCount) => text.length <= maxCellCount || Array.from(text).length <= maxCellCount;
+
 const createCellsSchema = (maxCellCount) =>
     v.pipe(
         v.string(),
-        v.check((text) => text.length <= maxCellCount || Array.from(text).length <= maxCellCount),
+        v.check((text) => fitsCellCount(text, maxCellCount)),
     );
 
-const createDigitRowsSchema = (digitRange) =>
-    createListSchema(v.pipe(v.string(), v.regex(new RegExp(`^[${digitRange}]{0,${MAX_COLUMN_COUNT}}$`))), MAX_ROW_COUNT);
+// One check of the list costs less than a pipe for each row.
+const createRowsSchema = (isValidRow) => v.pipe(v.array(v.string()), v.maxLength(MAX_ROW_COUNT), v.everyItem(isValidRow));
+
+function createDigitRowsSchema(digitRange) {
+    const pattern = new RegExp(`^[${digitRange}]{0,${MAX_COLUMN_COUNT}}$`);
+    return createRowsSchema((row) => pattern.test(row));
+}
 
 export const portSchema = createIntegerSchema(1, 65535);
 
 const counterSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);
 const timeSchema = v.pipe(v.number(), v.finite());
 const nameSchema = v.pipe(v.string(), v.maxLength(255));
-const rowsSchema = createListSchema(createCellsSchema(MAX_COLUMN_COUNT), MAX_ROW_COUNT);
+const rowsSchema = createRowsSchema((row) => fitsCellCount(row, MAX_COLUMN_COUNT));
 const lampsSchema = v.nullish(v.pipe(v.record(nameSchema, v.boolean()), v.maxEntries(MAX_LAMP_COUNT)), {});
 
 const cellSchema = v.object({

@@ -76,6 +76,13 @@ test('decodes a received datagram as UTF-8', async () => {
     expect(onDatagram.mock.calls).toEqual([[{text: '090° ☐', ...DESTINATION}]]);
 });
 
+test('replaces the invalid UTF-8 of a received datagram', async () => {
+    const onDatagram = jest.fn();
+    (await openUnicastSocket()).datagrams$.subscribe(onDatagram);
+    DeviceEventEmitter.emit(`udp-${nativeSockets.createSocket.mock.lastCall[0]}-data`, {data: toBase64([0x41, 0xff, 0x42]), ...DESTINATION, ts: '0'});
+    expect(onDatagram.mock.calls).toEqual([[{text: 'A\ufffdB', ...DESTINATION}]]);
+});
+
 test('sends the first datagram synchronously', async () => {
     (await openUnicastSocket()).send('Δ', DESTINATION);
     expect(nativeSockets.send).toHaveBeenCalledWith(expect.any(Number), toBase64('Δ'), 50001, '127.0.0.1', expect.any(Function));
