@@ -1,16 +1,9 @@
-import {defer, finalize, NEVER, shareReplay, startWith, switchMap} from 'rxjs';
+import {shareReplay, switchMap} from 'rxjs';
 import {WebSocketServer} from 'ws';
+import {observeSocket} from 'core/connection/observeSocket';
 import {createNodeUdp} from './nodeUdp';
 
 const udp = createNodeUdp();
-
-/** Emits one open socket, and closes it when the last subscriber leaves. */
-function observeSocket(port) {
-    return defer(() => udp.openSocket({port})).pipe(
-        switchMap((socket) => NEVER.pipe(startWith(socket), finalize(socket.close))),
-        shareReplay({bufferSize: 1, refCount: true}),
-    );
-}
 
 /** Gives the preview's pages loopback UDP sockets, one for each WebSocket at `/udp?port=N`. Pages share a fixed port. */
 export function attachUdpRelay(httpServer) {
@@ -19,7 +12,7 @@ export function attachUdpRelay(httpServer) {
 
     function getSocket$(port) {
         if (port === 0 || !sharedSocketByPort.has(port)) {
-            sharedSocketByPort.set(port, observeSocket(port));
+            sharedSocketByPort.set(port, observeSocket(udp, {port}).pipe(shareReplay({bufferSize: 1, refCount: true})));
         }
         return sharedSocketByPort.get(port);
     }

@@ -1,7 +1,6 @@
 """Polls one position's screen and sends its frames."""
 
-from .aircraft.display import Display, SectionReader
-from .aircraft.identifiers import CHARACTER_KEY_IDS
+from .aircraft.display import Display
 from .aircraft.keys import Key
 from .aircraft.loaded_aircraft import LoadedAircraft
 from .logger import Logger
@@ -23,8 +22,7 @@ class FramePublisher:
         self._is_first_poll = True
         self._repeat_times_ms: list[int] = []
         self._display: Display | None = None
-        self._scratchpad_reader: SectionReader | None = None
-        self._character_keys: set[Key] = set()
+        self._scratchpad_keys: set[Key] = set()
         self._unit_type = ""
         self._generation = 0
         self._seq = 0
@@ -34,16 +32,14 @@ class FramePublisher:
     def set_aircraft(self, aircraft: LoadedAircraft, generation: int) -> None:
         unit = aircraft.units.get(self._position)
         self._display = unit.display if unit else None
-        self._scratchpad_reader = self._display.scratchpad_reader if self._display else None
-        keys = unit.keys if unit else {}
-        self._character_keys = {key for key_id, key in keys.items() if key_id in CHARACTER_KEY_IDS}
+        self._scratchpad_keys = unit.find_scratchpad_keys() if unit else set()
         self._unit_type = aircraft.profile.unit_type
         self._generation = generation
         self._is_first_poll = True
 
     def start_fast_polling(self, key: Key, now_ms: int) -> None:
-        """Watches the part of the screen that `key` changes. A scratchpad is 3 of the ToLiss's 147 datarefs."""
-        if key in self._character_keys and self._scratchpad_reader is not None:
+        """Polls the part of the screen that `key` changes. A scratchpad is 3 of the ToLiss's 147 datarefs."""
+        if key in self._scratchpad_keys:
             self._schedule.start_fast_scratchpad_polling(now_ms)
         else:
             self._schedule.start_fast_screen_polling(now_ms)
@@ -88,8 +84,9 @@ class FramePublisher:
         """A changed scratchpad makes the whole screen due, so that a frame never mixes two pages."""
         if self._is_first_poll or self._schedule.is_screen_due(now_ms):
             return True
-        reader = self._scratchpad_reader
-        return reader is not None and self._schedule.is_scratchpad_due(now_ms) and reader.update_rows()
+        return (
+            self._display is not None and self._schedule.is_scratchpad_due(now_ms) and self._display.poll_scratchpad()
+        )
 
     def _get_datagrams(self, protocol_version: int) -> list[bytes]:
         if protocol_version not in self._datagrams_by_version:

@@ -24,7 +24,7 @@ def test_staggers_the_polls_of_three_units(start_simulation):
 
 
 @pytest.mark.parametrize("aircraft_key", ["B738", "B738_ZIBO", "A339_TOLISS", "B744_SPARKY"])
-def test_changed_frame_leaves_one_simulator_frame_after_the_key(start_simulation, aircraft_key):
+def test_changed_frame_is_sent_one_simulator_frame_after_the_key(start_simulation, aircraft_key):
     simulation = start_simulation(aircraft_key)
     client = simulation.connect_client()
     client.press_keys("K")
@@ -33,7 +33,7 @@ def test_changed_frame_leaves_one_simulator_frame_after_the_key(start_simulation
 
 
 @pytest.mark.parametrize("aircraft_key", ["B738", "B757_FLIGHTFACTOR", "A339_TOLISS"])
-def test_changed_frame_leaves_with_the_key_if_the_aircraft_redraws_early(start_simulation, aircraft_key):
+def test_changed_frame_is_sent_with_the_key_if_the_aircraft_redraws_early(start_simulation, aircraft_key):
     simulation = start_simulation(aircraft_key)
     simulation.host.redraws_early = True
     client = simulation.connect_client()
@@ -68,7 +68,7 @@ class TestLayeredScreen:
         assert self.count_reads_after_key(simulation, client, "A", "MCDU1titlew") == 15
 
     @pytest.mark.parametrize("frame_count", range(2, 8))
-    def test_page_that_changes_with_the_scratchpad_is_sent_whole_and_at_once(self, simulation, client, frame_count):
+    def test_page_that_changes_with_the_scratchpad_is_sent_whole_without_delay(self, simulation, client, frame_count):
         client.press_keys("A")
         simulation.run_frames(frame_count)
         rows = [compose_row("NEW PAGE"), *Cdu().render_rows()[1:13], compose_row("NOT ALLOWED")]
@@ -85,7 +85,7 @@ class TestContinuouslyChangingScreen:
             simulation.run_frames()
 
     @pytest.fixture(autouse=True)
-    def start_changing(self, simulation, client):
+    def start_title_changes(self, simulation, client):
         self.change_title_in_every_frame(simulation, 12)
 
     def test_is_polled_at_10_hz(self, simulation):

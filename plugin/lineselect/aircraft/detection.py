@@ -2,7 +2,7 @@
 
 from typing import NamedTuple
 
-from ..decoders.common import Source
+from ..decoders.common import Source, decode_c_string
 from ..system import XPlaneApi
 from .datarefs import find_dataref, find_reader
 from .profile import AircraftOption, Profile, Signature
@@ -22,7 +22,7 @@ class Identity(NamedTuple):
 
 def read_text(xp: XPlaneApi, source: Source) -> str:
     reader = find_reader(xp, source)
-    return bytes(reader.read()).partition(b"\0")[0].decode("utf-8", "replace").strip() if reader else ""
+    return decode_c_string(reader.read()).strip() if reader else ""
 
 
 def read_identity(xp: XPlaneApi) -> Identity:

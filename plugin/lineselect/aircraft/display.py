@@ -34,7 +34,15 @@ class Display:
         """The last element that each of `lamp_readers` reads is the lamp's brightness."""
         self._section_readers = section_readers
         self._lamp_readers = lamp_readers
-        self.scratchpad_reader = next((reader for reader in section_readers if reader.is_scratchpad), None)
+        self._scratchpad_reader = next((reader for reader in section_readers if reader.is_scratchpad), None)
+
+    @property
+    def has_scratchpad(self) -> bool:
+        return self._scratchpad_reader is not None
+
+    def poll_scratchpad(self) -> bool:
+        """Reads only the scratchpad, and returns True if it has changed since the previous read."""
+        return self._scratchpad_reader is not None and self._scratchpad_reader.update_rows()
 
     def read_screen(self) -> Screen:
         rows: list[Row] = []

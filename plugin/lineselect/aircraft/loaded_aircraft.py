@@ -8,7 +8,7 @@ from ..system import XPlaneApi
 from .datarefs import Reader, UnresolvedNames, find_reader, find_writer
 from .detection import Identity
 from .display import Display, SectionReader
-from .identifiers import KEY_IDS, KNOB_IDS
+from .identifiers import CHARACTER_KEY_IDS, KEY_IDS, KNOB_IDS
 from .keys import CommandKey, DatarefKey, Key
 from .profile import Binding, Profile, UnitProfile
 
@@ -19,6 +19,12 @@ class Unit:
     """None if the screen cannot be read."""
     keys: dict[str, Key]
     knobs: dict[str, tuple[Key, Key]]
+
+    def find_scratchpad_keys(self) -> set[Key]:
+        """Returns the keys whose result is known to appear in the scratchpad."""
+        if self.display is None or not self.display.has_scratchpad:
+            return set()
+        return {key for key_id, key in self.keys.items() if key_id in CHARACTER_KEY_IDS}
 
 
 class LoadedAircraft:

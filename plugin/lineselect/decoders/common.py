@@ -64,10 +64,14 @@ def create_glyph_table(glyphs: dict[str, str], is_uppercase: bool = False) -> li
 PLAIN_GLYPH_TABLE = create_glyph_table({})
 
 
+def decode_c_string(values: list[int]) -> str:
+    """Decodes UTF-8 up to the first NUL."""
+    return bytes(values).partition(b"\0")[0].decode("utf-8", "replace")
+
+
 def decode_line(values: list[int], glyph_table: list[str]) -> str:
     """Decodes NUL-terminated UTF-8 to exactly COLUMN_COUNT characters."""
-    text = bytes(values).partition(b"\0")[0].decode("utf-8", "replace")
-    return text[:COLUMN_COUNT].translate(glyph_table).ljust(COLUMN_COUNT)
+    return decode_c_string(values)[:COLUMN_COUNT].translate(glyph_table).ljust(COLUMN_COUNT)
 
 
 def pair_names(first_template: str, second_template: str) -> list[tuple[str, str]]:

@@ -6,3 +6,9 @@ function toHexByte(value) {
 export function applyOpacity(color, opacity) {
     return color + toHexByte(opacity * 255);
 }
+
+/** Returns the `#RRGGBB` `color` mixed with `blackFraction` (0 to 1) of black. */
+export function mixWithBlack(color, blackFraction) {
+    const channels = color.match(/\w\w/g).map((hex) => parseInt(hex, 16) * (1 - blackFraction));
+    return `#${channels.map(toHexByte).join('')}`;
+}

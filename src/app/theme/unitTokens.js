@@ -1,4 +1,4 @@
-import {applyOpacity} from './color';
+import {applyOpacity, mixWithBlack} from './color';
 import {fonts} from './tokens';
 
 const PANELS = {
@@ -11,11 +11,6 @@ const PANELS = {
     generic: ['#484F57', '#30353B'],
     ins: ['#3D4246', '#26292C'],
 };
-
-function mixWithBlack(color, blackFraction) {
-    const channels = color.match(/\w\w/g).map((hex) => Math.round(parseInt(hex, 16) * (1 - blackFraction)));
-    return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
-}
 
 function darkenPanels(blackFraction) {
     return Object.fromEntries(Object.entries(PANELS).map(([palette, colors]) => [palette, colors.map((color) => mixWithBlack(color, blackFraction))]));

@@ -1,19 +1,16 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, View} from 'react-native';
-import {useAnimatedTarget} from 'app/hooks/animatedValues';
 import {applyOpacity, useTheme} from 'app/theme';
-import {DURATIONS_MS} from './animation';
 import {Legend} from './Legend';
 import {unitStyles} from './unitStyles';
-import {useIsLampLit} from './useFrame';
+import {useLamp} from './useLamp';
 
 /** An annunciator. Lit, it fills with its colour and its legend turns dark. */
 export const Lamp = memo(function LampView({lamp, rect, scale}) {
     const {t} = useTranslation();
     const {unit} = useTheme();
-    const isLit = useIsLampLit(lamp.name);
-    const opacity = useAnimatedTarget(isLit ? 1 : 0, isLit ? DURATIONS_MS.lampOn : DURATIONS_MS.lampOff);
+    const {isLit, opacity} = useLamp(lamp.name);
     const color = unit.displayColors[lamp.color];
     const borderRadius = 0.2 * rect.height;
     const legendSize = 6 * scale + 0.24 * rect.height;

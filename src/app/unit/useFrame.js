@@ -10,7 +10,3 @@ export function useFrame(select) {
     const {frameStore, position, layout} = useContext(FrameSourceContext);
     return useStore(frameStore, (frames) => select(canDrawFrame(layout, frames[position]) ? frames[position] : null));
 }
-
-export function useIsLampLit(name) {
-    return useFrame((frame) => Boolean(frame?.lamps[name]));
-}

@@ -1,6 +1,6 @@
 import {catchError, concat, EMPTY, ignoreElements, map, merge, of, repeat, scan, startWith, switchMap, timeout, timer} from 'rxjs';
+import {distinctUntilJsonChanged, isSameEndpoint} from 'core/equality';
 import {describeSimulator, isMalformed, parseDatagram} from 'core/protocol/messages';
-import {distinctUntilJsonChanged, isSameEndpoint} from './equality';
 import {observeSocket} from './observeSocket';
 import {createSteadyClock} from './steadyClock';
 

@@ -1,7 +1,7 @@
 import {BehaviorSubject, catchError, defer, EMPTY, filter, finalize, ignoreElements, map, merge, repeat, takeUntil, tap, timer} from 'rxjs';
+import {distinctUntilJsonChanged, isSameEndpoint} from 'core/equality';
 import {PROTOCOL_VERSION} from 'core/protocol/constants';
 import {canUseSockets} from './environment';
-import {distinctUntilJsonChanged, isSameEndpoint} from './equality';
 import {createSession} from './session';
 import {createSimulatorState} from './simulatorState';
 import {createStatusMachine} from './statusMachine';

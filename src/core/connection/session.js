@@ -1,9 +1,9 @@
 import {finalize, ignoreElements, interval, map, merge, startWith, Subject, switchMap, take, takeWhile, tap, timer} from 'rxjs';
+import {isSameEndpoint} from 'core/equality';
 import {PROTOCOL_VERSION} from 'core/protocol/constants';
 import {createFrameAssembler} from 'core/protocol/frameAssembler';
 import {createHighWaterMark} from 'core/protocol/highWaterMark';
 import {describeSimulator, isMalformed, parseDatagram} from 'core/protocol/messages';
-import {isSameEndpoint} from './equality';
 import {createInputQueue} from './inputQueue';
 import {observeSocket} from './observeSocket';
 import {createPluginClock} from './pluginClock';

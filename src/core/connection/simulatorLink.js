@@ -1,7 +1,7 @@
 import {BehaviorSubject, combineLatest, distinctUntilChanged, EMPTY, filter, interval, map, of, Subject, Subscription, switchMap} from 'rxjs';
+import {distinctUntilJsonChanged, isJsonEqual, isSameEndpoint} from 'core/equality';
 import {discoverHosts, EMPTY_DISCOVERY} from './discovery';
 import {canUseSockets, observeEnvironment} from './environment';
-import {distinctUntilJsonChanged, isJsonEqual, isSameEndpoint} from './equality';
 import {createHostConnection} from './hostConnection';
 import {NO_FRAMES} from './simulatorState';
 

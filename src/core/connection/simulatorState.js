@@ -1,6 +1,6 @@
 import {BehaviorSubject} from 'rxjs';
+import {isJsonEqual} from 'core/equality';
 import {hasSameContent} from 'core/protocol/frames';
-import {isJsonEqual} from './equality';
 
 const UNKNOWN_AIRCRAFT = {aircraftKey: null, usesDefaultFms: true, positions: null, unavailableKeyIds: []};
 const UNKNOWN_SIMULATOR = {name: null, simVersion: null, installationId: null, pluginVersion: null, protocolVersion: 1, ...UNKNOWN_AIRCRAFT};

@@ -1,4 +1,4 @@
-const MAX_HISTORY_LENGTH = 60;
+export const MAX_HISTORY_LENGTH = 60;
 // The latency survives two lost pongs in a row.
 const LATENCY_SAMPLE_COUNT = 3;
 const MAX_LATENCY_MS = 10000;

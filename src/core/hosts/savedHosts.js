@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {isSameEndpoint} from 'core/equality';
 import {portSchema} from 'core/protocol/messages';
 import {createListSchema, createRecordSchema} from 'core/storage/storedDocument';
 
@@ -20,10 +21,6 @@ const simHostSchema = v.object({
 
 export const savedHostsSchema = createRecordSchema({hosts: createListSchema(simHostSchema)});
 
-function hasSameEndpoint(host, simulator) {
-    return host.address === simulator.address && host.port === simulator.port;
-}
-
 // A reinstalled plugin has a new installationId and the same name. Another computer that took over the address has neither.
 function isOtherComputer(host, simulator) {
     return Boolean(host.installationId && simulator.installationId) && host.reportedName !== simulator.name;
@@ -32,7 +29,7 @@ function isOtherComputer(host, simulator) {
 function findHost(hosts, simulator) {
     return (
         hosts.find((host) => host.installationId !== null && host.installationId === simulator.installationId) ??
-        hosts.find((host) => hasSameEndpoint(host, simulator) && !isOtherComputer(host, simulator))
+        hosts.find((host) => isSameEndpoint(host, simulator) && !isOtherComputer(host, simulator))
     );
 }
 
@@ -59,7 +56,7 @@ export function saveHost(hosts, simulator, createId) {
         aircraftKey: simulator.aircraftKey ?? previous.aircraftKey,
     };
     // A typed address can turn out to be a saved computer under a new address.
-    const isTypedDuplicate = (other) => other !== knownHost && other.installationId === null && hasSameEndpoint(other, host);
+    const isTypedDuplicate = (other) => other !== knownHost && other.installationId === null && isSameEndpoint(other, host);
     const duplicate = hosts.find(isTypedDuplicate);
     host.isDefault ||= duplicate?.isDefault ?? false;
 

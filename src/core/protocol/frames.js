@@ -1,3 +1,4 @@
+import {isJsonEqual} from 'core/equality';
 import {encodeLines} from './cellEncoding';
 
 // eslint-disable-next-line no-control-regex
@@ -52,5 +53,5 @@ export function joinParts(parts) {
 
 /** Returns true if two frames differ at most in `seq`. */
 export function hasSameContent(first, second) {
-    return JSON.stringify({...first, seq: 0}) === JSON.stringify({...second, seq: 0});
+    return isJsonEqual({...first, seq: 0}, {...second, seq: 0});
 }

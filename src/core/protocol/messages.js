@@ -20,7 +20,7 @@ const createCellsSchema = (maxCellCount) =>
     );
 
 // One check of the list costs less than a pipe for each row.
-const createRowsSchema = (isValidRow) => v.pipe(v.array(v.string()), v.maxLength(MAX_ROW_COUNT), v.everyItem(isValidRow));
+const createRowsSchema = (isValidRow) => v.pipe(createListSchema(v.string(), MAX_ROW_COUNT), v.everyItem(isValidRow));
 
 function createDigitRowsSchema(digitRange) {
     const pattern = new RegExp(`^[${digitRange}]{0,${MAX_COLUMN_COUNT}}$`);

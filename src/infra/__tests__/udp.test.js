@@ -14,6 +14,8 @@ const DESTINATION = {address: '127.0.0.1', port: 50001};
 const toBase64 = (text) => Buffer.from(text).toString('base64');
 const getSentTexts = () => nativeSockets.send.mock.calls.map(([, data]) => Buffer.from(data, 'base64').toString());
 const completeSend = (error) => nativeSockets.send.mock.lastCall[4](error);
+const receiveDatagram = (content) =>
+    DeviceEventEmitter.emit(`udp-${nativeSockets.createSocket.mock.lastCall[0]}-data`, {data: toBase64(content), ...DESTINATION, ts: '0'});
 const failBinding = (error) => nativeSockets.bind.mockImplementation((_id, _port, _address, _options, callback) => callback(error));
 
 let udp;
@@ -72,14 +74,14 @@ test('releases the native socket and takes no lock when binding fails', async ()
 test('decodes a received datagram as UTF-8', async () => {
     const onDatagram = jest.fn();
     (await openUnicastSocket()).datagrams$.subscribe(onDatagram);
-    DeviceEventEmitter.emit(`udp-${nativeSockets.createSocket.mock.lastCall[0]}-data`, {data: toBase64('090° ☐'), ...DESTINATION, ts: '0'});
+    receiveDatagram('090° ☐');
     expect(onDatagram.mock.calls).toEqual([[{text: '090° ☐', ...DESTINATION}]]);
 });
 
 test('replaces the invalid UTF-8 of a received datagram', async () => {
     const onDatagram = jest.fn();
     (await openUnicastSocket()).datagrams$.subscribe(onDatagram);
-    DeviceEventEmitter.emit(`udp-${nativeSockets.createSocket.mock.lastCall[0]}-data`, {data: toBase64([0x41, 0xff, 0x42]), ...DESTINATION, ts: '0'});
+    receiveDatagram([0x41, 0xff, 0x42]);
     expect(onDatagram.mock.calls).toEqual([[{text: 'A\ufffdB', ...DESTINATION}]]);
 });
 

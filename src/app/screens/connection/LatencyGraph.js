@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Defs, Line, LinearGradient, Path, Stop} from 'react-native-svg';
+import {MAX_HISTORY_LENGTH} from 'core/connection/trafficMeter';
 import {Text} from 'app/components';
 import {spacing, useTheme} from 'app/theme';
 
 const HEIGHT = 56;
 const MARGIN = 5;
-const SAMPLE_CAPACITY = 60;
 // Keeps the jitter of a good network from filling the whole height.
 const MIN_SCALE_MS = 20;
 
@@ -19,7 +19,7 @@ function getPointRuns(samplesMs, width, scaleMs) {
             runs.push([]);
             return;
         }
-        const x = ((SAMPLE_CAPACITY - samplesMs.length + index) / (SAMPLE_CAPACITY - 1)) * (width - MARGIN);
+        const x = ((MAX_HISTORY_LENGTH - samplesMs.length + index) / (MAX_HISTORY_LENGTH - 1)) * (width - MARGIN);
         runs.at(-1).push([x, HEIGHT - MARGIN - (sampleMs / scaleMs) * (HEIGHT - 2 * MARGIN)]);
     });
     return runs.filter((run) => run.length > 0);

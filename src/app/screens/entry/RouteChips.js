@@ -20,10 +20,10 @@ export function RouteChips({layout, entry}) {
     const text = useStoredRoute((route) => route.text);
     const typedIndexes = useStoredRoute((route) => route.typedIndexes);
     const items = useMemo(
-        () => parseRoute(text).map((item) => ({...item, isTypable: mapTextToKeys(item.identifier, layout).missingCharacters.length === 0})),
+        () => parseRoute(text).map((item) => ({...item, missingCharacters: mapTextToKeys(item.identifier, layout).missingCharacters})),
         [text, layout],
     );
-    const warning = useMemo(() => describeMissingCharacters(t, items.map((item) => item.identifier).join(''), layout), [t, items, layout]);
+    const warning = describeMissingCharacters(t, [...new Set(items.flatMap((item) => item.missingCharacters))]);
     const openRouteSheet = () => navigation.navigate('Route');
 
     function typeItem(index) {
@@ -46,9 +46,9 @@ export function RouteChips({layout, entry}) {
         <ScrollView indicatorStyle="white" contentContainerStyle={styles.content}>
             {warning && <StatusMessage tone="warning" text={warning} />}
             <View style={styles.chips}>
-                {items.map(({identifier, runway, isTypable}, index) => {
+                {items.map(({identifier, runway, missingCharacters}, index) => {
                     const typedState = typedIndexes.includes(index) ? 'typed' : 'untyped';
-                    const chipState = isTypable ? typedState : 'untypable';
+                    const chipState = missingCharacters.length === 0 ? typedState : 'untypable';
                     return (
                         <Chip
                             key={index}

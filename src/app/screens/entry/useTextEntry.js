@@ -3,9 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {mapTextToKeys} from 'core/entry/characterKeys';
 import {useUnitInput} from 'app/screens/cdu/useUnitInput';
 
-/** Returns the message that names the characters of `text` that `layout` has no key for, or null. */
-export function describeMissingCharacters(t, text, layout) {
-    const {missingCharacters} = mapTextToKeys(text, layout);
+/** Returns the message that names `missingCharacters`, or null if there are none. */
+export function describeMissingCharacters(t, missingCharacters) {
     return missingCharacters.length === 0 ? null : t('entry.missingCharacters', {characters: missingCharacters.join(' ')});
 }
 
@@ -25,12 +24,16 @@ export function useTextEntry(unit) {
 
     /** Presses CLR `deleteCount` times, then enters `text`. Returns true if the keys were sent. */
     function typeText(text, deleteCount = 0) {
-        const textError = text.length > layout.screenCols ? t('entry.tooLong', {limit: layout.screenCols}) : describeMissingCharacters(t, text, layout);
-        if (textError) {
-            setError(textError);
+        if (text.length > layout.screenCols) {
+            setError(t('entry.tooLong', {limit: layout.screenCols}));
             return false;
         }
-        return typeKeys([...Array(Math.min(deleteCount, layout.screenCols)).fill('CLR'), ...mapTextToKeys(text, layout).keyIds]);
+        const {keyIds, missingCharacters} = mapTextToKeys(text, layout);
+        if (missingCharacters.length > 0) {
+            setError(describeMissingCharacters(t, missingCharacters));
+            return false;
+        }
+        return typeKeys([...Array(Math.min(deleteCount, layout.screenCols)).fill('CLR'), ...keyIds]);
     }
 
     return {error, typeKeys, typeText, getKeyState: input.getKeyState};

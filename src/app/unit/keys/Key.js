@@ -1,12 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, View} from 'react-native';
-import {useAnimatedTarget} from 'app/hooks/animatedValues';
 import {applyOpacity, radii, useTheme} from 'app/theme';
 import {ADJUST_ACTIONS, getAdjustStep} from '../adjustActions';
-import {DURATIONS_MS} from '../animation';
 import {Legend, LegendIcon} from '../Legend';
 import {stateStyles, unitStyles} from '../unitStyles';
-import {useIsLampLit} from '../useFrame';
+import {useLamp} from '../useLamp';
 import {Keycap} from './Keycap';
 import {KeyLegend} from './KeyLegend';
 import {getSpokenLabel} from './spokenLabel';
@@ -53,8 +51,7 @@ export function Key({position, getKeyState, onTap, isLit = false, legendColor, c
 export function LitKey(keyProps) {
     const {unit} = useTheme();
     const {cell, scale} = keyProps;
-    const isLit = useIsLampLit(cell.key.lamp);
-    const opacity = useAnimatedTarget(isLit ? 1 : 0, isLit ? DURATIONS_MS.lampOn : DURATIONS_MS.lampOff);
+    const {isLit, opacity} = useLamp(cell.key.lamp);
     const isExec = cell.key.lamp === 'exec';
     const lightStyle = {
         backgroundColor: isExec ? unit.execLight : unit.insLight,
